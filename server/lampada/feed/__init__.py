@@ -1,0 +1,1 @@
+"""The content feed: its tables, its JSON and GET /feed."""

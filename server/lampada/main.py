@@ -1,0 +1,52 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import anyio
+from fastapi import FastAPI
+from limits import RateLimitItemPerMinute
+
+from lampada.api import create_api
+from lampada.config import Settings
+from lampada.database import create_database_engine, create_session_factory
+from lampada.feed.cache import VERSION_CHECK_INTERVAL_SECONDS, FeedCache
+from lampada.media.files import MediaFiles
+from lampada.periodic import run_periodically
+from lampada.prayer_requests.mailer import Mailer, SmtpMailer
+from lampada.prayer_requests.outbox import POLL_INTERVAL_SECONDS, Outbox
+from lampada.rate_limit import RateLimiter
+
+
+def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+    feed_cache = FeedCache(session_factory)
+    outbox = Outbox(session_factory, mailer, settings)
+    periodic_jobs = [
+        ("Feed refresh", VERSION_CHECK_INTERVAL_SECONDS, feed_cache.refresh_feed),
+        ("Mail delivery", POLL_INTERVAL_SECONDS, outbox.deliver_due_requests),
+    ]
+
+    @asynccontextmanager
+    async def run_periodic_jobs(app: FastAPI) -> AsyncIterator[None]:
+        async with anyio.create_task_group() as task_group:
+            for job in periodic_jobs:
+                task_group.start_soon(run_periodically, *job)
+            yield
+            task_group.cancel_scope.cancel()
+        await engine.dispose()
+
+    app = create_api(lifespan=run_periodic_jobs)
+    app.state.engine = engine
+    app.state.session_factory = session_factory
+    app.state.feed_cache = feed_cache
+    app.state.request_rate_limiter = RateLimiter(
+        RateLimitItemPerMinute(settings.requests_per_minute)
+    )
+    settings.media_directory.mkdir(parents=True, exist_ok=True)
+    app.mount("/media", MediaFiles(directory=settings.media_directory))
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, SmtpMailer(settings))

@@ -1,0 +1,1 @@
+"""Uploaded images, audio and video: conversion, storage and GET /media."""

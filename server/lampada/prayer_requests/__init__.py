@@ -1,0 +1,1 @@
+"""Prayer requests: POST /requests, mail delivery and retention."""

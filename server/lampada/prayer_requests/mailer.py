@@ -1,0 +1,55 @@
+from email.message import EmailMessage
+from typing import Protocol
+
+import aiosmtplib
+
+from lampada.config import Settings
+
+SMTP_TIMEOUT_SECONDS = 30
+
+
+class DeliveryError(Exception):
+    def __init__(self, reason: str, *, is_permanent: bool) -> None:
+        super().__init__(reason)
+        self.is_permanent = is_permanent
+
+
+class Mailer(Protocol):
+    async def send_message(self, message: EmailMessage) -> None:
+        """Raises DeliveryError unless the mail server accepted `message`."""
+
+
+class SmtpMailer:
+    def __init__(self, settings: Settings) -> None:
+        self._settings = settings
+
+    async def send_message(self, message: EmailMessage) -> None:
+        settings = self._settings
+        password = settings.smtp_password
+        try:
+            await aiosmtplib.send(
+                message,
+                hostname=settings.smtp_host,
+                port=settings.smtp_port,
+                username=settings.smtp_username,
+                password=password.get_secret_value() if password else None,
+                use_tls=settings.smtp_security == "tls",
+                # An explicit True makes STARTTLS mandatory; the default is opportunistic.
+                start_tls=settings.smtp_security == "starttls",
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
+        except (aiosmtplib.SMTPException, OSError) as error:
+            raise DeliveryError(str(error), is_permanent=is_permanent_failure(error)) from error
+
+
+def is_permanent_failure(error: Exception) -> bool:
+    """Returns True for a 5xx reply to the sender, the recipients or the message.
+
+    A failed connection, handshake or login is retried whatever its code, so that queued mail
+    leaves by itself once the settings are corrected.
+    """
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return all(recipient.code >= 500 for recipient in error.recipients)
+    if isinstance(error, aiosmtplib.SMTPSenderRefused | aiosmtplib.SMTPDataError):
+        return error.code >= 500
+    return False
