@@ -1,14 +1,18 @@
 """The `lampada` command: the production entry and its maintenance commands."""
 
 import json
+from collections.abc import Awaitable, Callable
 from typing import TextIO, TypeVar
 
+import anyio
 import click
 import uvicorn
 from pydantic import ValidationError
 
+from lampada.accounts import service as accounts
 from lampada.api import create_api
 from lampada.config import DatabaseSettings, Settings
+from lampada.database import open_transaction
 from lampada.logging_config import LOGGING_CONFIG
 from lampada.migrate import upgrade_database
 
@@ -54,6 +58,45 @@ def migrate_database() -> None:
     """Creates or upgrades the database schema."""
     upgrade_database(load_settings(DatabaseSettings).database_url)
     click.echo("The database schema is up to date.")
+
+
+def run_account_operation(operation: Callable[..., Awaitable[None]], *arguments: str) -> None:
+    async def run_in_transaction() -> None:
+        async with open_transaction(load_settings(DatabaseSettings).database_url) as database:
+            await operation(database, *arguments)
+
+    try:
+        anyio.run(run_in_transaction)
+    except accounts.AccountError as error:
+        raise click.ClickException(str(error)) from None
+
+
+def prompt_for_password() -> str:
+    return str(click.prompt("Password", hide_input=True, confirmation_prompt=True))
+
+
+@cli.command("create-editor")
+@click.argument("username")
+def create_editor(username: str) -> None:
+    """Creates an account for the editor's site."""
+    run_account_operation(accounts.create_editor, username, prompt_for_password())
+    click.echo(f"Created the editor {username}.")
+
+
+@cli.command("reset-password")
+@click.argument("username")
+def reset_password(username: str) -> None:
+    """Sets an editor's password and logs the editor out everywhere."""
+    run_account_operation(accounts.reset_password, username, prompt_for_password())
+    click.echo(f"Changed the password of {username}.")
+
+
+@cli.command("delete-editor")
+@click.argument("username")
+def delete_editor(username: str) -> None:
+    """Deletes an editor's account. The content stays."""
+    run_account_operation(accounts.delete_editor, username)
+    click.echo(f"Deleted the editor {username}.")
 
 
 @cli.command("export-openapi")

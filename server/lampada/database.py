@@ -1,5 +1,6 @@
 import secrets
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -81,3 +82,14 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 
 Database = Annotated[AsyncSession, Depends(open_session)]
+
+
+@asynccontextmanager
+async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Opens one transaction on an engine of its own, for commands that run outside the server."""
+    engine = create_database_engine(database_url)
+    try:
+        async with create_session_factory(engine).begin() as session:
+            yield session
+    finally:
+        await engine.dispose()

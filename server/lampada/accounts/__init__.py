@@ -1,0 +1,1 @@
+"""Editor accounts and their login sessions."""
