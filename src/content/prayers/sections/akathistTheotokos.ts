@@ -1,0 +1,318 @@
+import { passage, refrain, rubric, verses } from '../blocks';
+import { CHAMPION_LEADER } from '../shared/theotokos';
+import type { Prayer } from '../types';
+
+function kontakion(stanzaNumber: number, text: string): Prayer {
+  return { id: `kontakion-${stanzaNumber}`, title: `Kontakion ${stanzaNumber}`, blocks: [text] };
+}
+
+/** Each of `salutations` is the text that follows "Rejoice,". */
+function ikos(stanzaNumber: number, introduction: string, salutations: string[]): Prayer {
+  return {
+    id: `ikos-${stanzaNumber}`,
+    title: `Ikos ${stanzaNumber}`,
+    blocks: [
+      introduction,
+      ...verses(...salutations.map((salutation) => `Rejoice, ${salutation}.`)),
+      refrain('Rejoice, O Bride unwedded.'),
+    ],
+  };
+}
+
+const KONTAKION_1 = kontakion(1, CHAMPION_LEADER);
+
+const IKOS_1 = ikos(
+  1,
+  'A leader of the angels was sent from heaven to say to the Theotokos, Rejoice; and seeing Thee take flesh, O Lord, at his bodiless voice, he was struck with awe, and stood calling to her such words as these:',
+  [
+    'thou through whom joy shall dawn',
+    'thou through whom the curse shall vanish',
+    'calling back of fallen Adam',
+    'deliverance of Eve from her tears',
+    'height too steep for the thoughts of men to climb',
+    'depth too deep even for the eyes of angels',
+    'for thou art the seat of the King',
+    'for thou carriest Him Who carrieth all',
+    'star that showest forth the Sun',
+    'womb in which God taketh flesh',
+    'thou through whom creation is made new',
+    'thou through whom we worship the Creator',
+  ],
+);
+
+export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
+  KONTAKION_1,
+  IKOS_1,
+  kontakion(
+    2,
+    'The holy one, seeing herself to be in purity, saith boldly to Gabriel: Thy marvellous word is hard for my soul to receive; for how speakest thou of a birth from a conception without seed, calling out: Alleluia?',
+  ),
+  ikos(
+    2,
+    'Seeking to understand what passeth understanding, the Virgin cried to him who served: Tell me, how can a Son be born of a pure womb? And he spoke to her with fear, yet calling out thus:',
+    [
+      'keeper of the secret of the unutterable counsel',
+      'faith in things that ask for silence',
+      'beginning of the wonders of Christ',
+      'sum of His teachings',
+      'heavenly ladder by which God came down',
+      'bridge that leadest those of earth to heaven',
+      'wonder much told among the angels',
+      'wound much mourned among the demons',
+      'thou who beyond telling didst bear the Light',
+      'thou who didst teach no one how it came to be',
+      'thou who surpassest the knowledge of the wise',
+      'thou who lightest up the minds of the faithful',
+    ],
+  ),
+  kontakion(
+    3,
+    'Then the power of the Most High overshadowed her who knew not marriage, that she might conceive; and it showed her fruitful womb to be a sweet field for all who would reap salvation, as they ever sing thus: Alleluia.',
+  ),
+  ikos(
+    3,
+    'With God received within her womb, the Virgin hastened to Elizabeth, whose babe at once knew her greeting and rejoiced; and with leaps as though with songs he cried to the Theotokos:',
+    [
+      'branch of the Shoot that never fadeth',
+      'estate that yieldest the immortal Fruit',
+      'thou who tendest the Husbandman, the Lover of mankind',
+      'thou who didst bear the Planter of our life',
+      'field that growest a rich harvest of compassions',
+      'table that bearest an abundance of cleansing',
+      'for thou makest a paradise of plenty to blossom',
+      'for thou makest ready a harbour for souls',
+      'acceptable incense of prayer',
+      'cleansing of the whole world',
+      'good will of God toward mortals',
+      'boldness of mortals toward God',
+    ],
+  ),
+  kontakion(
+    4,
+    'With a storm of doubting thoughts within him, the chaste Joseph was troubled, for he saw thee unwedded, and supposed a stolen union, O blameless one; but when he learned that thy conceiving was of the Holy Spirit, he said: Alleluia.',
+  ),
+  ikos(
+    4,
+    'The shepherds heard the angels singing of the coming of Christ in the flesh; and running as to a Shepherd, they see Him as a Lamb without blemish, pastured in the womb of Mary; and singing of her they said:',
+    [
+      'Mother of the Lamb and the Shepherd',
+      'fold of the spiritual sheep',
+      'torment of unseen enemies',
+      'opening of the doors of paradise',
+      'for the things of heaven are glad with those of earth',
+      'for the things of earth keep festival with those of heaven',
+      'mouth of the apostles that is never silent',
+      'courage of the martyrs that is never conquered',
+      'firm support of faith',
+      'bright knowledge of grace',
+      'thou through whom Hades was stripped bare',
+      'thou through whom we were clothed in glory',
+    ],
+  ),
+  kontakion(
+    5,
+    'When the Magi saw the star that ran toward God, they followed its shining; and holding to it as a lamp, they searched by it for the mighty King; and having reached Him Whom none can reach, they rejoiced, crying to Him: Alleluia.',
+  ),
+  ikos(
+    5,
+    'The sons of the Chaldeans saw in the hands of the Virgin Him Who with His hands formed men; and understanding Him to be the Master, though He had taken the form of a servant, they hastened to serve Him with gifts, and to cry to the blessed one:',
+    [
+      'Mother of the Star that never setteth',
+      'dawn of the mystical day',
+      'thou who didst put out the furnace of deceit',
+      'thou who enlightenest those who know the mystery of the Trinity',
+      'thou who castest the inhuman tyrant from his rule',
+      'thou who didst show us Christ the Lord, the Lover of mankind',
+      'thou who deliverest us from barbarous worship',
+      'thou who drawest us out of the works of the mire',
+      'thou who didst put out the worship of fire',
+      'thou who turnest away the flame of the passions',
+      'guide of the faithful in chastity',
+      'gladness of all generations',
+    ],
+  ),
+  kontakion(
+    6,
+    'Having become heralds who bore God, the Magi returned to Babylon, fulfilling Thy prophecy; and proclaiming Thee to all as the Christ, they left Herod as a foolish talker, who knew not how to sing: Alleluia.',
+  ),
+  ikos(
+    6,
+    'Making the light of truth to shine in Egypt, Thou didst drive off the darkness of falsehood; for its idols, O Saviour, could not bear Thy strength, and fell; and those who were delivered from them cried to the Theotokos:',
+    [
+      'setting upright of men',
+      'casting down of demons',
+      'thou who didst tread down the dominion of deceit',
+      'thou who didst expose the fraud of idols',
+      'sea that didst drown the Pharaoh of the mind',
+      'rock that gavest drink to those who thirst for life',
+      'pillar of fire that guidest those in darkness',
+      'shelter of the world, wider than the cloud',
+      'food that takest the place of the manna',
+      'handmaid who servest holy sweetness',
+      'land of promise',
+      'thou from whom flow honey and milk',
+    ],
+  ),
+  kontakion(
+    7,
+    'When Simeon was about to pass over from this deceitful age, Thou wast given to him as a babe, yet wast known to him also as perfect God. Therefore he marvelled at Thine unutterable wisdom, calling out: Alleluia.',
+  ),
+  ikos(
+    7,
+    'The Maker showed a new creation when He appeared to us who came from Him; for He sprang from a womb without seed, and kept it incorrupt as it had been, that seeing the wonder we might sing of her, crying:',
+    [
+      'flower of incorruption',
+      'crown of self-restraint',
+      'thou who flashest forth the image of the resurrection',
+      'thou who showest forth the life of the angels',
+      'tree of bright fruit, from which the faithful are fed',
+      'tree of kindly leafy shade, by which many are sheltered',
+      'thou who carriest in thy womb the Deliverer of captives',
+      'thou who didst bear the Guide of those who stray',
+      'entreaty before the righteous Judge',
+      'forgiveness of many sins',
+      'clothing of those who are bare of boldness',
+      'love that conquerest every desire',
+    ],
+  ),
+  kontakion(
+    8,
+    'Having seen a strange birth, let us become strangers to the world, and carry our mind over to heaven; for to this end the high God appeared on earth as a lowly man, willing to draw to the height those who cry to Him: Alleluia.',
+  ),
+  ikos(
+    8,
+    'The Word Whom no bounds enclose was wholly among those below, and in no way left those above; for this was a divine stooping down, and no passing from place to place, and a birth from a Virgin who had received God, and who heareth these words:',
+    [
+      'room for the God Whom no room can hold',
+      'door of the honoured mystery',
+      'tidings doubted by the faithless',
+      'sure boast of the faithful',
+      'most holy chariot of Him Who is upon the Cherubim',
+      'most glorious dwelling of Him Who is upon the Seraphim',
+      'thou who didst gather opposites into one',
+      'thou who didst join virginity and childbirth',
+      'thou through whom the transgression was undone',
+      'thou through whom paradise was opened',
+      'key of the Kingdom of Christ',
+      'hope of eternal good things',
+    ],
+  ),
+  kontakion(
+    9,
+    'The whole nature of the angels marvelled at the great work of Thy becoming man; for they saw Him Whom none can approach as God to be a Man Whom all may approach, dwelling together with us, and hearing from all: Alleluia.',
+  ),
+  ikos(
+    9,
+    'Orators of many words we see as voiceless as fish before thee, O Theotokos; for they are at a loss to say how thou remainest a Virgin and yet couldest give birth. But we, marvelling at the mystery, cry in faith:',
+    [
+      'vessel of the wisdom of God',
+      'treasury of His providence',
+      'thou who showest the lovers of wisdom to be unwise',
+      'thou who provest the skilled in words to be wordless',
+      'for the fierce disputers have become fools',
+      'for the makers of fables have withered',
+      'thou who tearest the tangled webs of the Athenians',
+      'thou who fillest the nets of the fishermen',
+      'thou who drawest us from the deep of ignorance',
+      'thou who enlightenest many with knowledge',
+      'ship of those who would be saved',
+      'harbour for the voyages of life',
+    ],
+  ),
+  kontakion(
+    10,
+    'Willing to save the world, He Who adorneth all things came to it by His own promise; and though as God He is the Shepherd, for our sake He appeared as a man like us; for having called like by like, as God He heareth: Alleluia.',
+  ),
+  ikos(
+    10,
+    'Thou art a wall for virgins, O Virgin Theotokos, and for all who run to thee; for the Creator of heaven and earth made thee so, O most pure one, when He dwelt in thy womb, and taught all to call to thee:',
+    [
+      'pillar of virginity',
+      'door of salvation',
+      'beginner of our spiritual rebuilding',
+      'giver of divine goodness',
+      'for thou hast made new those conceived in shame',
+      'for thou hast instructed those robbed of their mind',
+      'thou who bringest to nothing the corrupter of thoughts',
+      'thou who didst bear the Sower of purity',
+      'bridal chamber of a marriage without seed',
+      'thou who hast joined the faithful to the Lord',
+      'good nurse of virgins',
+      'thou who adornest holy souls as brides',
+    ],
+  ),
+  kontakion(
+    11,
+    'Every song is defeated that striveth to stretch as far as the multitude of Thy many compassions; for though we bring Thee songs as many as the sand, O holy King, we achieve nothing worthy of what Thou hast given us, who cry to Thee: Alleluia.',
+  ),
+  ikos(
+    11,
+    'We see the holy Virgin as a candle that hath received the Light, appearing to those in darkness; for kindling the immaterial fire, she guideth all to divine knowledge, enlightening the mind with her shining, and is honoured with this cry:',
+    [
+      'ray of the spiritual Sun',
+      'lamp of the Light that never setteth',
+      'lightning that givest light to souls',
+      'thou who like thunder affrightest our enemies',
+      'for thou makest a light of many splendours to dawn',
+      'for thou pourest out a river of many streams',
+      'thou who paintest the living image of the font',
+      'thou who takest away the stain of sin',
+      'bath that washest the conscience',
+      'cup that drawest up joy',
+      'scent of the sweet fragrance of Christ',
+      'life of mystical gladness',
+    ],
+  ),
+  kontakion(
+    12,
+    'Willing to grant grace for ancient debts, He Who releaseth all men from their debts came in His own person to those who had gone away from His grace; and having torn up the written bond, He heareth from all thus: Alleluia.',
+  ),
+  ikos(
+    12,
+    'As we sing of thy Child, we all praise thee as a living temple, O Theotokos; for the Lord Who holdeth all things in His hand dwelt in thy womb, and hallowed thee, and glorified thee, and taught all to cry to thee:',
+    [
+      'dwelling of God the Word',
+      'holy one, greater than the Holy of Holies',
+      'ark made golden by the Spirit',
+      'treasury of life that is never emptied',
+      'precious crown of godly people',
+      'honoured boast of reverent priests',
+      'unshakable tower of the Church',
+      'unbreakable wall of the Kingdom',
+      'thou through whom victories are raised up',
+      'thou through whom enemies fall down',
+      'healing of my body',
+      'salvation of my soul',
+    ],
+  ),
+  {
+    id: 'kontakion-13',
+    title: 'Kontakion 13',
+    blocks: [
+      rubric('Read this kontakion three times.'),
+      'O Mother praised by all, who didst bear the Word, the Holiest of all the holy! Receive this present offering, and deliver all from every trial, and snatch from the torment to come those who cry for thy sake: Alleluia, alleluia, alleluia.',
+    ],
+  },
+  { ...IKOS_1, id: 'ikos-1-repeated', subtitle: 'Read again' },
+  { ...KONTAKION_1, id: 'kontakion-1-repeated', subtitle: 'Read again' },
+  {
+    id: 'prayer-1',
+    title: 'First prayer',
+    subtitle: 'To the Most Holy Theotokos',
+    blocks: passage(
+      'O most holy sovereign Lady Theotokos, thou art higher than all the angels and archangels, and more honoured than all creation. Thou art the helper of the wronged, the hope of the hopeless, the defender of the needy, the comfort of the grieving, the nourisher of the hungry, the clothing of the naked, the healing of the sick, the salvation of sinners, the help and defence of all Christians.',
+      'O all-merciful Lady, sovereign Virgin Theotokos, in thy mercy save and have mercy on the most holy Orthodox patriarchs, the most reverend metropolitans, archbishops and bishops, and the whole priestly and monastic order; and protect all Orthodox Christians with thy precious robe. And entreat Christ our God, O Lady, Who took flesh of thee without seed, to gird us with His power from above against our enemies, unseen and seen.',
+      'O all-merciful sovereign Lady Theotokos! Raise us from the depth of sin, and deliver us from famine and destruction, from earthquake and flood, from fire and the sword, from the invasion of foreign peoples and from civil war, from sudden death, from the attack of the enemy, from winds that bring corruption, from deadly plague, and from every evil.',
+      'Give peace and health, O Lady, to thy servants, all Orthodox Christians, and enlighten their mind and the eyes of their heart unto salvation; and count us, thy sinful servants, worthy of the Kingdom of thy Son, Christ our God; for His might is blessed and glorified above all, with His Father Who is without beginning, and with His most holy and good and life-giving Spirit, now and ever, and unto the ages of ages. Amen.',
+    ),
+  },
+  {
+    id: 'prayer-2',
+    title: 'Second prayer',
+    subtitle: 'To the Most Holy Theotokos',
+    blocks: passage(
+      'O most holy Virgin, Mother of the Lord, Queen of heaven and earth! Heed the sighing of our soul in its great pain; look down from thy holy height on us, who with faith and love bow before thy most pure image. For lo, sinking in sins and storm-tossed by sorrows, we gaze on thine image and bring thee our lowly supplications, as to one living and present with us. For we have no other help, no other advocate, no comfort but thee, O Mother of all who sorrow and are burdened.',
+      'Help us who are weak; soothe our sorrow; guide us who stray into the right way; heal and save those who are without hope. Grant us to pass the remaining time of our life in peace and calm; give us a Christian end; and at the dread judgement of thy Son appear as our merciful defender, that we may always sing of thee, magnify thee and glorify thee as the good defender of the Christian people, with all who have been pleasing to God. Amen.',
+    ),
+  },
+];
