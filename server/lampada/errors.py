@@ -25,8 +25,12 @@ def build_unavailable_response(detail: str, retry_after_seconds: int) -> JSONRes
     return JSONResponse({"detail": detail}, 503, {"Retry-After": str(retry_after_seconds)})
 
 
-async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+def log_database_error(request: Request, error: Exception) -> None:
     logger.warning("Database unavailable for %s: %s", request.url.path, type(error).__name__)
+
+
+async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+    log_database_error(request, error)
     return build_unavailable_response("database unavailable", DATABASE_RETRY_AFTER_SECONDS)
 
 

@@ -37,6 +37,7 @@ class Outbox:
                     .where(
                         PrayerRequest.delivery_state == DeliveryState.PENDING,
                         PrayerRequest.next_attempt_at <= func.now(),
+                        PrayerRequest.erased_at.is_(None),
                     )
                     .order_by(PrayerRequest.next_attempt_at)
                     .limit(1)

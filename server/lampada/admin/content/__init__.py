@@ -1,0 +1,1 @@
+"""The pages that edit the feed, one ModelView per table."""

@@ -1,0 +1,1 @@
+"""The pages and endpoints that are not forms of a feed table."""

@@ -1,0 +1,1 @@
+{% for child_html in children_html %}{{ child_html }}{% endfor %}
