@@ -1,0 +1,1 @@
+export { MonasteryScreen as default } from '@/components/monastery/MonasteryScreen';

@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+import { listSavedImageUris } from '@/lib/feed/savedImages';
+import { getFileNameForUrl } from '@/lib/files/downloadWholeFile';
+
+export const SAVED_IMAGES_KEY = ['savedImages'];
+
+interface SavedImages {
+  isImageSaved: (url: string) => boolean;
+  /** The saved file for a feed URL, or else its address on the server. */
+  getImageUri: (url: string) => string;
+}
+
+/** Article images, puzzle photos and the monastery's picture, which are kept as files. */
+export function useSavedImages(): SavedImages {
+  const { apiClient, fileStore } = useServices();
+  const { data: uris } = useQuery({
+    queryKey: SAVED_IMAGES_KEY,
+    queryFn: () => listSavedImageUris(fileStore),
+  });
+
+  return {
+    isImageSaved: (url) => uris?.[getFileNameForUrl(url)] !== undefined,
+    getImageUri: (url) => uris?.[getFileNameForUrl(url)] ?? apiClient.resolveMediaUrl(url),
+  };
+}

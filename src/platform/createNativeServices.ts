@@ -1,0 +1,33 @@
+import { createApiClient } from '@/lib/api/createApiClient';
+import type { Services } from '@/lib/services/services';
+
+import { createAudioPlayer } from './audioPlayer';
+import { createConfessionStore } from './confessionStore';
+import { createMainDatabase } from './database';
+import { createDeviceAuthenticator } from './deviceAuthenticator';
+import { createFileStore } from './fileStore';
+import { createLinkOpener } from './linkOpener';
+import { createNetworkMonitor } from './networkMonitor';
+import { createNotifier } from './notifier';
+import { PhotoPager } from './PhotoPager';
+import { createScreenCaptureBlocker } from './screenCaptureBlocker';
+import { TimePicker } from './TimePicker';
+import { VideoPlayer } from './VideoPlayer';
+
+export function createNativeServices(): Services {
+  return {
+    apiClient: createApiClient({ baseUrl: process.env.EXPO_PUBLIC_API_URL }),
+    audioPlayer: createAudioPlayer(),
+    confessionStore: createConfessionStore(),
+    database: createMainDatabase(),
+    deviceAuthenticator: createDeviceAuthenticator(),
+    fileStore: createFileStore(),
+    linkOpener: createLinkOpener(),
+    networkMonitor: createNetworkMonitor(),
+    notifier: createNotifier(),
+    screenCaptureBlocker: createScreenCaptureBlocker(),
+    PhotoPager,
+    TimePicker,
+    VideoPlayer,
+  };
+}
