@@ -24,7 +24,7 @@ interface CycleOffsets {
   nextPascha: number;
 }
 
-function getCycleOffsets({ cycleYear, calendarStyle }: LiturgicalDate): CycleOffsets {
+function computeCycleOffsets({ cycleYear, calendarStyle }: LiturgicalDate): CycleOffsets {
   const paschaDate = getPaschaDate(cycleYear);
   const findSundayOnOrAfter = (churchDate: string): number =>
     Math.ceil(countDaysBetween(paschaDate, toCivilDate(churchDate, calendarStyle)) / 7) * 7;
@@ -35,6 +35,15 @@ function getCycleOffsets({ cycleYear, calendarStyle }: LiturgicalDate): CycleOff
     sundayAfterTheophany: findSundayOnOrAfter(`${cycleYear + 1}-01-07`),
     nextPascha: countDaysBetween(paschaDate, getPaschaDate(cycleYear + 1)),
   };
+}
+
+const cycleOffsetsCache = new Map<string, CycleOffsets>();
+
+function getCycleOffsets(day: LiturgicalDate): CycleOffsets {
+  const cacheKey = `${day.calendarStyle} ${day.cycleYear}`;
+  const cycle = cycleOffsetsCache.get(cacheKey) ?? computeCycleOffsets(day);
+  cycleOffsetsCache.set(cacheKey, cycle);
+  return cycle;
 }
 
 function getLukanJumpDays(cycle: CycleOffsets): number {
@@ -90,11 +99,11 @@ function getLectionaryRow(row: number): (typeof LECTIONARY)[number] | undefined 
 
 /** True when the readings of a feast or of a floating day replace the daily ones. */
 export function omitsDailyReadings({ monthDay, weekday, paschaOffset }: LiturgicalDate): boolean {
-  if (DATES_WITHOUT_DAILY_READINGS.includes(monthDay)) return true;
   if (weekday === WEEKDAY.sunday) {
     // After an early start of the next cycle, its Sundays keep their readings.
     return paschaOffset > OFFSET.pascha && isInDateRange(monthDay, '12-11', '01-13');
   }
+  if (DATES_WITHOUT_DAILY_READINGS.includes(monthDay)) return true;
   if (weekday !== WEEKDAY.saturday) return false;
   if (monthDay === MONTH_DAY.annunciation) return paschaOffset < OFFSET.lazarusSaturday;
   return monthDay === '01-07';
