@@ -82,11 +82,6 @@ export function formatOldStyleDate(day: CalendarDay): string {
   return `${formatDayMonth(day.oldStyleDate)} old style`;
 }
 
-/** "Monday 7 April · 25 March old style" */
-export function formatBothDates(day: CalendarDay): string {
-  return `${formatWeekdayDayMonth(day.date)} · ${formatOldStyleDate(day)}`;
-}
-
 /** Everything that a day's marks show, as text for a screen reader. */
 export function describeDay(day: CalendarDay): string {
   const parts = [
@@ -95,6 +90,7 @@ export function describeDay(day: CalendarDay): string {
     listDayNames(day)[0],
     getRankLabel(day),
     day.monasteryFeast && 'Monastery feast',
+    day.isMemorial && 'Memorial day',
     FAST_LABELS[getFastKind(day)],
   ];
   return parts.filter(Boolean).join(', ');
