@@ -24,8 +24,10 @@ export function BottomSheet({
   hasOwnScroll,
   children,
 }: BottomSheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
   const insets = useSafeAreaInsets();
+  // At night the background colour would not stand out from the backdrop.
+  const backgroundColor = isNight ? colors.surface : colors.background;
 
   return (
     <ModalFrame label={title} isVisible={isVisible} onClose={onClose} style={styles.frame}>
@@ -33,7 +35,7 @@ export function BottomSheet({
         style={[
           styles.sheet,
           hasOwnScroll && styles.fullHeight,
-          { backgroundColor: colors.background, paddingBottom: insets.bottom },
+          { backgroundColor, paddingBottom: insets.bottom },
         ]}
       >
         <View style={styles.header}>

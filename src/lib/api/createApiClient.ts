@@ -20,7 +20,8 @@ export function createApiClient({
   if (!baseUrl) {
     throw new Error('EXPO_PUBLIC_API_URL is not set; expected the origin of the Lampada server.');
   }
-  const client = createClient<paths>({ baseUrl, fetch });
+  // A cookie set by a proxy would identify the device across requests.
+  const client = createClient<paths>({ baseUrl, fetch, credentials: 'omit' });
 
   return {
     async fetchFeed(etag) {
