@@ -100,7 +100,7 @@ export function createAudioPlayer(): AudioPlayer {
       player.pause();
       player.replace({ uri });
       pendingPositionSec = startPositionSec > 0 ? startPositionSec : null;
-      // Activating again would restart Android's foreground service, which the background forbids.
+      // Activating again would release Android's media session between two tracks.
       if (phase === 'stopped') {
         player.setActiveForLockScreen(true, { title, artist }, LOCK_SCREEN_OPTIONS);
       } else {

@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+
+import { useListenQueues } from '@/context/ListenProvider';
+import { useFeed } from '@/hooks/feed/useFeed';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { canPlayTrack, getTrackPhase, isActivePhase } from '@/lib/listen/playback';
+
+import { useStoreValue } from './useStoreValue';
+
+/**
+ * The recordings of a prayer section, or null when none can play now. `play` also opens the player,
+ * because the reader has no mini player.
+ */
+export function useSectionRecording(sectionId: string): { play: () => void } | null {
+  const router = useRouter();
+  const { downloadQueue, playbackQueue } = useListenQueues();
+  const isOnline = useIsOnline();
+  const tracks = useFeed()?.tracks.filter((track) => track.prayerSectionId === sectionId) ?? [];
+  const firstPlayableIndex = useStoreValue(downloadQueue.downloads, (downloads) =>
+    tracks.findIndex((track) => canPlayTrack(track, downloads, isOnline)),
+  );
+
+  function play(): void {
+    const playback = playbackQueue.playback.getState();
+    if (!playback || !tracks.some((track) => getTrackPhase(playback, track))) {
+      playbackQueue.playTracks(tracks, firstPlayableIndex);
+    } else if (!isActivePhase(playback.phase)) {
+      playbackQueue.togglePlayback();
+    }
+    router.push('/player');
+  }
+
+  return firstPlayableIndex === -1 ? null : { play };
+}
