@@ -1,5 +1,6 @@
 import pytest
 
+from tests.admin.browser import AdminBrowser
 from tests.builders import build_request_body
 
 
@@ -27,3 +28,12 @@ async def test_log_holds_no_names(client, caplog):
 
     assert "Database unavailable" in caplog.text
     assert "Seraphim" not in caplog.text
+
+
+async def test_editors_site_says_that_nothing_was_saved(client):
+    await client.get("/admin/login")
+
+    response = await AdminBrowser(client).log_in()
+
+    assert response.status_code == 503
+    assert "nothing was saved" in response.text

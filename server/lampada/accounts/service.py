@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 import anyio
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lampada.accounts.models import Editor, LoginSession
@@ -99,12 +99,18 @@ async def start_login_session(database: AsyncSession, username: str, password: s
     return token
 
 
-async def find_editor_by_token(database: AsyncSession, token: str) -> Editor | None:
-    return await database.scalar(
-        select(Editor)
-        .join(LoginSession)
+async def renew_login_session(database: AsyncSession, token: str) -> Editor | None:
+    """Returns the session's editor, or None if the session has ended.
+
+    Each use restarts SESSION_LIFETIME, so a session does not expire under an open form.
+    """
+    editor_id = await database.scalar(
+        update(LoginSession)
         .where(LoginSession.token_hash == hash_token(token), LoginSession.expires_at > func.now())
+        .values(expires_at=func.now() + SESSION_LIFETIME)
+        .returning(LoginSession.editor_id)
     )
+    return await database.get(Editor, editor_id) if editor_id else None
 
 
 async def end_login_session(database: AsyncSession, token: str) -> None:

@@ -44,9 +44,15 @@ class EditorAuthProvider(AuthProvider):
 
     async def authenticate(self, request: Request) -> AdminUser | None:
         token = request.session.get(TOKEN_KEY)
-        if token is None:
+        if token is None or request.url.path.startswith(
+            request.url_for("admin:static", path="/").path
+        ):
             return None
         # A session of its own: the request's would hold a connection throughout a long upload.
-        async with get_session_factory(request)() as database:
-            editor = await accounts.find_editor_by_token(database, token)
-        return AdminUser(username=editor.username) if editor else None
+        async with get_session_factory(request).begin() as database:
+            editor = await accounts.renew_login_session(database, token)
+        if editor is None:
+            return None
+        # Writing to the session renews its cookie too.
+        request.session[TOKEN_KEY] = token
+        return AdminUser(username=editor.username)

@@ -4,6 +4,9 @@ from starlette.responses import PlainTextResponse, Response
 
 from lampada.errors import DATABASE_UNAVAILABLE_ERRORS, log_database_error
 
+MAX_FORM_BYTES = 4 * 1024 * 1024
+FORM_CONTENT_TYPES = ("application/x-www-form-urlencoded", "multipart/form-data")
+
 SECURITY_HEADERS = {
     "Content-Security-Policy": (
         "default-src 'self'; img-src 'self' data:; "
@@ -20,6 +23,21 @@ async def add_security_headers(request: Request, call_next: RequestResponseEndpo
     # Static files are revalidated. Pages hold people's names and stay out of the browser's cache.
     response.headers["Cache-Control"] = "no-cache" if "ETag" in response.headers else "no-store"
     return response
+
+
+async def limit_form_size(request: Request, call_next: RequestResponseEndpoint) -> Response:
+    """Bounds what the CSRF check reads into memory before anyone is authenticated.
+
+    Uploads are not forms and have their own limits. Starlette's RequestBodyLimitMiddleware is not
+    used because its exception becomes a 500 inside starlette-admin's middleware.
+    """
+    content_type = request.headers.get("Content-Type", "").lower()
+    if any(form_type in content_type for form_type in FORM_CONTENT_TYPES):
+        if "Transfer-Encoding" in request.headers:
+            return PlainTextResponse("A form must declare its Content-Length.", 411)
+        if int(request.headers.get("Content-Length", 0)) > MAX_FORM_BYTES:
+            return PlainTextResponse("This form is too large to save. Go back and shorten it.", 413)
+    return await call_next(request)
 
 
 async def report_database_outage(request: Request, call_next: RequestResponseEndpoint) -> Response:

@@ -1,11 +1,9 @@
-import sys
 from pathlib import Path
 
 import fontpkg
 from starlette.applications import Starlette
 from starlette.middleware import Middleware
 from starlette.middleware.base import BaseHTTPMiddleware
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.sessions import SessionMiddleware
 from starlette.requests import Request
 from starlette.responses import FileResponse
@@ -22,7 +20,7 @@ from lampada.admin.content.feasts import FeastView
 from lampada.admin.content.media import PuzzlePhotoView, TrackView, VideoView
 from lampada.admin.content.monastery import ContactsView, DonationView, MonasteryView
 from lampada.admin.content.request_types import RequestTypeView
-from lampada.admin.middleware import add_security_headers, report_database_outage
+from lampada.admin.middleware import add_security_headers, limit_form_size, report_database_outage
 from lampada.admin.pages.inbox import InboxView
 from lampada.admin.pages.overview import OverviewView
 from lampada.admin.pages.previews import PreviewsView
@@ -33,7 +31,6 @@ from lampada.database import SINGLETON_ID, SessionFactory
 from lampada.prayer_requests.models import KIND_HEADINGS
 
 BASE_URL = "/admin"
-MAX_FORM_BYTES = 4 * 1024 * 1024
 PACKAGE_DIRECTORY = Path(__file__).parent
 
 
@@ -41,8 +38,7 @@ def build_middlewares(settings: Settings) -> list[Middleware]:
     return [
         Middleware(BaseHTTPMiddleware, dispatch=add_security_headers),
         Middleware(BaseHTTPMiddleware, dispatch=report_database_outage),
-        # The CSRF check reads a form into memory before anyone is authenticated.
-        Middleware(RequestBodyLimitMiddleware, max_body_size=MAX_FORM_BYTES),
+        Middleware(BaseHTTPMiddleware, dispatch=limit_form_size),
         Middleware(
             SessionMiddleware,
             secret_key=settings.secret_key.get_secret_value(),
@@ -87,14 +83,7 @@ def mount_admin(app: Starlette, settings: Settings, session_factory: SessionFact
         admin.add_view(view)
     admin.routes += [
         Route("/literata.ttf", get_font, name="font"),
-        # Lifts MAX_FORM_BYTES: receive_upload applies the limit of each kind and names the file.
-        Route(
-            "/uploads/{kind}",
-            receive_upload,
-            methods=["POST"],
-            name="upload",
-            max_body_size=sys.maxsize,
-        ),
+        Route("/uploads/{kind}", receive_upload, methods=["POST"], name="upload"),
     ]
     admin.templates.env.filters.update(
         format_count=formatting.format_count,

@@ -53,7 +53,7 @@ def convert_audio(source: IO[bytes], output_stem: Path) -> MediaFile:
             raise RejectedFileError(NOT_AUDIO_MESSAGE)
         if next(container.decode(stream), None) is None:
             raise RejectedFileError(NOT_AUDIO_MESSAGE)
-        is_mp3 = stream.codec.canonical_name == "mp3"
+        is_mp3 = stream.cctx.codec.canonical_name == "mp3"
         path = output_stem.with_suffix(".mp3" if is_mp3 else ".m4a")
         return MediaFile(name=path.name, duration_sec=copy_streams(container, [stream], path))
 
@@ -63,9 +63,9 @@ def convert_video(source: IO[bytes], output_stem: Path) -> MediaFile:
         video_stream = find_video_stream(container)
         if video_stream is None:
             raise RejectedFileError(NOT_VIDEO_MESSAGE)
-        if video_stream.codec.canonical_name not in PLAYABLE_VIDEO_CODECS:
+        if video_stream.cctx.codec.canonical_name not in PLAYABLE_VIDEO_CODECS:
             raise RejectedFileError(
-                f"is in a format that phones cannot play ({video_stream.codec.canonical_name}). "
+                f"is in a format that phones cannot play ({video_stream.cctx.codec.canonical_name}). "
                 "Export it as an MP4 file with H.264 video."
             )
         frame = decode_thumbnail_frame(container, video_stream)
@@ -84,13 +84,13 @@ def convert_video(source: IO[bytes], output_stem: Path) -> MediaFile:
 
 def find_audio_stream(container: InputContainer) -> av.AudioStream | None:
     # An iPhone adds a spatial audio stream for which FFmpeg has no decoder, hence no context.
-    return next((stream for stream in container.streams.audio if stream.codec_context), None)
+    return next((stream for stream in container.streams.audio if stream.cctx), None)
 
 
 def find_video_stream(container: InputContainer) -> av.VideoStream | None:
     for stream in container.streams.video:
         is_cover_art = Disposition.attached_pic in stream.disposition
-        if stream.codec_context and not is_cover_art:
+        if stream.cctx and not is_cover_art:
             return stream
     return None
 
@@ -130,17 +130,17 @@ def write_packets(
     copies: dict[int, MediaStream] = {}
     encoders: dict[int, av.AudioStream] = {}
     for stream in streams:
-        codec_name = stream.codec.canonical_name
+        codec_name = stream.cctx.codec.canonical_name
         if stream.type == "audio" and codec_name != "aac" and output.format.name != "mp3":
             # Cameras record PCM and Voice Memos can record ALAC; not every phone plays those.
             encoder = output.add_stream("aac", AAC_SAMPLE_RATE, layout="stereo")
-            encoder.bit_rate = AAC_BIT_RATE
+            encoder.cctx.bit_rate = AAC_BIT_RATE
             encoders[stream.index] = encoder
         else:
             copies[stream.index] = output.add_stream_from_template(stream)
             if codec_name == "hevc":
                 # iOS does not play HEVC under FFmpeg's default tag, hev1.
-                copies[stream.index].codec_context.codec_tag = "hvc1"
+                copies[stream.index].cctx.codec_tag = "hvc1"
 
     for packet in container.demux(*streams):
         index = packet.stream_index

@@ -6,6 +6,11 @@ import aiosmtplib
 from lampada.config import Settings
 
 SMTP_TIMEOUT_SECONDS = 30
+MESSAGE_REFUSALS = (
+    aiosmtplib.SMTPSenderRefused,
+    aiosmtplib.SMTPRecipientRefused,
+    aiosmtplib.SMTPDataError,
+)
 
 
 class DeliveryError(Exception):
@@ -39,17 +44,18 @@ class SmtpMailer:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise DeliveryError(str(error), is_permanent=is_permanent_failure(error)) from error
+            raise convert_smtp_error(error) from error
 
 
-def is_permanent_failure(error: Exception) -> bool:
-    """Returns True for a 5xx reply to the sender, the recipients or the message.
+def convert_smtp_error(error: Exception) -> DeliveryError:
+    """Only a 5xx reply to the sender, the recipients or the message is permanent.
 
     A failed connection, handshake or login is retried whatever its code, so that queued mail
     leaves by itself once the settings are corrected.
     """
     if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
-        return all(recipient.code >= 500 for recipient in error.recipients)
-    if isinstance(error, aiosmtplib.SMTPSenderRefused | aiosmtplib.SMTPDataError):
-        return error.code >= 500
-    return False
+        error = min(error.recipients, key=lambda refusal: refusal.code)
+    if not isinstance(error, aiosmtplib.SMTPResponseException):
+        return DeliveryError(str(error), is_permanent=False)
+    is_permanent = error.code >= 500 and isinstance(error, MESSAGE_REFUSALS)
+    return DeliveryError(f"{error.code} {error.message}", is_permanent=is_permanent)

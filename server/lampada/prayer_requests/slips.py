@@ -49,7 +49,9 @@ def build_slips(requests: Iterable[PrayerRequest], time_zone: ZoneInfo) -> list[
 
 
 def compute_slip_last_day(request: PrayerRequest, time_zone: ZoneInfo) -> date | None:
-    """Returns the last day that the request has once its slip is printed."""
-    if request.printed_at is None and request.duration_days is not None:
+    """Returns the last day that the request has once printed, or None for a single service."""
+    if request.duration_days is None or request.duration_days == 1:
+        return None
+    if request.printed_at is None:
         return get_today(time_zone) + timedelta(days=request.duration_days)
     return compute_last_day(request, time_zone)

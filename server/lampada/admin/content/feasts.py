@@ -2,6 +2,7 @@ import calendar
 from typing import Any
 
 from starlette.requests import Request
+from starlette_admin import BaseField
 from starlette_admin.exceptions import FormValidationError
 
 from lampada.admin.content.base import RowSummary
@@ -58,7 +59,7 @@ async def describe_next_date(request: Request, feast: Feast) -> str:
     monastery = await get_database(request).get_one(Monastery, SINGLETON_ID)
     next_date = find_next_date(feast, monastery.calendar_style, get_monastery_today(request))
     civil, old_style = next_date.civil, next_date.old_style
-    return f"Next: {civil:%A}, {format_date(civil)} ({old_style.day} {old_style:%B} old style)"
+    return f"{civil:%A}, {format_date(civil)} ({old_style.day} {old_style:%B} old style)"
 
 
 class FeastView(OrderedListView):
@@ -69,14 +70,15 @@ class FeastView(OrderedListView):
     description = "The monastery’s own feast days. The app already knows those of the whole Church."
     add_label = "Add a feast"
     empty_message = "No feasts yet. Start with the patronal feast."
-    create_template = "feast_form.html"
-    edit_template = "feast_form.html"
     # The app sorts feasts by date.
     row_actions = ("delete",)
     fields_default_sort = ("month", "day", "offset_days")
     fields = (
         TextField("title", "Name of the feast", required=True),
         *DATE_FIELDS,
+        BaseField(
+            "next_date", "Next date", read_only=True, form_template="fields/feast_preview.html"
+        ),
         SwitchField(
             "remind",
             "Reminder",
@@ -87,7 +89,7 @@ class FeastView(OrderedListView):
 
     async def summarize_row(self, request: Request, row: Feast) -> RowSummary:
         group = "Fixed feasts" if row.rule == FeastRule.FIXED else "Movable feasts"
-        return RowSummary(row.title, await describe_next_date(request, row), group=group)
+        return RowSummary(row.title, f"Next: {await describe_next_date(request, row)}", group=group)
 
     async def validate(self, request: Request, data: dict[str, Any]) -> None:
         check_day_exists(data["month"], data["day"])

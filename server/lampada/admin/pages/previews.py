@@ -26,7 +26,7 @@ class PreviewsView(CustomView):
         }
         shown_fields = [field for field in DATE_FIELDS if field.is_shown(typed_values)]
         if not all(typed_values[field.name] for field in shown_fields):
-            return PlainTextResponse("")
+            return PlainTextResponse("Shown here once the date is filled in.")
         try:
             feast = Feast(
                 **{

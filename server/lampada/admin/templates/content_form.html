@@ -22,7 +22,6 @@
       <input type="hidden" name="revision" value="{{ request.state.form_revision or view.compute_revision(raw_obj) }}">
     {% endif %}
     {{ form_body }}
-    {% block form_end %}{% endblock %}
     <div class="form-footer">
       <button class="button button-primary" {% if view.is_singleton %}name="_continue_editing"{% endif %} data-save-button>
         {{ render_icon("check") }} Save

@@ -14,7 +14,7 @@
 
 <article class="card request-card" aria-label="Request {{ prayer_request.id }}">
   <div class="section-header">
-    <h3 class="eyebrow kind-{{ prayer_request.kind }}"><span class="cross"></span>For {{ prayer_request.kind }}</h3>
+    <h3 class="eyebrow kind-{{ prayer_request.kind }}">{% include "art/cross.svg" %}For {{ prayer_request.kind }}</h3>
     {% if not prayer_request.erased_at %}
       <div class="badges">
         {% if prayer_request.delivery_state == "delivered" %}

@@ -8,7 +8,7 @@
     <img class="centered-logo" src="{{ static_url(request, 'logo.svg') }}" alt="" width="88" height="88">
     <h1>{{ app_title }}</h1>
     <p class="muted">The editor’s site for the monastery’s app</p>
-    <span class="ornament"></span>
+    {% include "art/ornament.svg" %}
     <form method="post" class="card form">
       {{ csrf_input(request) }}
       {% if error %}

@@ -23,9 +23,9 @@
     <div class="slip-grid">
       {% for slip in slips %}
         <section class="slip kind-{{ slip.kind }}">
-          <span class="cross"></span>
+          {% include "art/cross.svg" %}
           <h2>{{ kind_headings[slip.kind] }}</h2>
-          <span class="ornament"></span>
+          {% include "art/ornament.svg" %}
           <ol>
             {% for name in slip.names %}<li dir="auto">{{ name }}</li>{% endfor %}
           </ol>

@@ -12,10 +12,10 @@
 {% block content %}
   {% for kind, heading in kind_headings.items() if kind in groups | map(attribute="kind") %}
     <section class="card reading-list kind-{{ kind }}">
-      <span class="cross"></span>
+      {% include "art/cross.svg" %}
       <h2>{{ heading }}</h2>
       <p class="help">{{ today.strftime("%A") }}, {{ today | format_date }}</p>
-      <span class="ornament"></span>
+      {% include "art/ornament.svg" %}
       {% for group in groups if group.kind == kind %}
         <h3 class="eyebrow">
           <bdi>{{ group.service_type }}</bdi>

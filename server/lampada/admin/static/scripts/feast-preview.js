@@ -1,8 +1,7 @@
 import { attachLivePreview } from './live-preview.js';
 
-export function attachFeastPreview(notice) {
-  attachLivePreview(notice.closest('form'), notice.dataset.feastPreview, (text) => {
-    notice.querySelector('output').textContent = text;
-    notice.hidden = text === '';
+export function attachFeastPreview(output) {
+  attachLivePreview(output.form, output.dataset.feastPreview, (text) => {
+    output.textContent = text;
   });
 }

@@ -218,23 +218,18 @@
   justify-content: end;
 }
 
-/* Masks take the text colour. print-color-adjust keeps them when backgrounds are not printed. */
 .cross,
 .ornament {
   display: block;
   flex: none;
-  background: currentColor;
-  print-color-adjust: exact;
 }
 .cross {
   width: 2em;
   height: 2em;
-  mask: url('../orthodox-cross.svg') center / contain no-repeat;
 }
 .ornament {
   width: 170px;
   height: 20px;
-  mask: url('../ornament.svg') center / contain no-repeat;
 }
 
 @media screen and (max-width: 600px) {

@@ -18,8 +18,8 @@
   padding: 0;
   font-weight: 600;
 }
-.field > [id$='-notes'] > p {
-  margin-top: 6px;
+.field-notes > p {
+  margin: -4px 0 8px;
 }
 .field-error {
   color: var(--rubric);

@@ -70,7 +70,7 @@
   margin-left: 264px;
   padding: 32px 40px 64px;
 }
-.page > section > .eyebrow,
+.page > section:not(.card) > .eyebrow,
 .page > section > .section-header {
   margin: 8px 4px;
 }
@@ -90,6 +90,9 @@
   margin-top: 4px;
 }
 
+.page-header .button-row:not(:has(*)) {
+  display: none;
+}
 .back-link {
   display: inline-block;
   padding: 4px 0 8px;

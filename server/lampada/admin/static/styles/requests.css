@@ -41,7 +41,7 @@
 .name-list {
   display: flex;
   flex-wrap: wrap;
-  gap: 2px 10px;
+  gap: 2px 6px;
   font: 1.1875rem/1.5 var(--serif);
 }
 .name-list li:not(:last-child)::after {
@@ -69,12 +69,14 @@
   font-size: 17pt;
 }
 .slip ol {
+  margin-top: 1.5mm;
   flex: 1;
   width: 100%;
   font: 500 18pt/1.2 var(--serif);
 }
 .slip li {
-  padding: 0.2mm 0;
+  padding: 0.1mm 0 0.1mm 5mm;
+  text-indent: -5mm;
   border-bottom: 0.5pt solid var(--divider);
 }
 .slip p {

@@ -115,3 +115,13 @@
 .photo-card.is-removed :is(input, .photo-actions) {
   display: none;
 }
+
+@media (max-width: 600px) {
+  .photo-grid {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 8px;
+  }
+  .photo-actions .icon-button {
+    width: 25%;
+  }
+}

@@ -9,9 +9,9 @@
   {% else %}
     <label for="{{ field.id }}">{{ field.label }}</label>
   {% endif %}
-  {% include field.form_template %}
-  <div id="{{ field.id }}-notes">
-    {% if error %}<p class="field-error">{{ render_icon("circle-exclamation") }} {{ error }}</p>{% endif %}
+  <div id="{{ field.id }}-notes" class="field-notes">
     {% if field.help_text %}<p class="help">{{ field.help_text }}</p>{% endif %}
+    {% if error %}<p class="field-error">{{ render_icon("circle-exclamation") }} {{ error }}</p>{% endif %}
   </div>
+  {% include field.form_template %}
 </{{ tag }}>
