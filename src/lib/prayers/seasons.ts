@@ -1,4 +1,4 @@
-import type { SectionId } from '@/content/prayers/catalog';
+import { SECTION_SUMMARIES, type SectionId, type SectionSummary } from '@/content/prayers/catalog';
 import type { Season } from '@/content/prayers/types';
 import type { IsoDate } from '@/lib/calendar/dates';
 import { getPaschaOffset } from '@/lib/calendar/pascha';
@@ -50,4 +50,9 @@ export function findReplacement(sectionId: SectionId, date: IsoDate): SectionRep
   return replacement && paschaOffset >= 0 && paschaOffset <= replacement.lastPaschaOffset
     ? replacement
     : null;
+}
+
+/** The summary of what is read for `sectionId` on `date`. */
+export function getAppointedSummary(sectionId: SectionId, date: IsoDate): SectionSummary {
+  return SECTION_SUMMARIES[findReplacement(sectionId, date)?.sectionId ?? sectionId];
 }

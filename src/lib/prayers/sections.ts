@@ -30,10 +30,6 @@ export interface Section {
   notice: string | null;
 }
 
-export function buildTitleParagraphId(prayerId: string): string {
-  return `${prayerId}.0`;
-}
-
 function resolveBlock(block: Block, season: Season): SeasonalVariant {
   if (typeof block === 'string' || block.kind !== 'seasonal') return { blocks: [block] };
   return block.variants[season] ?? block.variants.ordinary;
@@ -78,4 +74,22 @@ export function buildAppointedSection(sectionId: SectionId, date: IsoDate): Sect
   return replacement
     ? { ...buildSection(replacement.sectionId, date), notice: replacement.notice }
     : buildSection(sectionId, date);
+}
+
+/** The index of `paragraphId`, or else of the title of `prayerId`; -1 when neither exists. */
+export function findParagraphIndex(
+  section: Section,
+  prayerId: string,
+  paragraphId?: string,
+): number {
+  const index = section.paragraphs.findIndex((paragraph) => paragraph.id === paragraphId);
+  return index >= 0 ? index : section.paragraphs.findIndex(({ prayer }) => prayer.id === prayerId);
+}
+
+/** The first spoken paragraph of a prayer, or '' when the prayer has only rubrics. */
+export function getOpeningText(section: Section, prayerId: string): string {
+  const opening = section.paragraphs.find(
+    ({ prayer, kind }) => prayer.id === prayerId && (kind === 'text' || kind === 'verse'),
+  );
+  return opening?.text ?? '';
 }

@@ -1,0 +1,106 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { press, setClock, setOnline } from './support/app';
+
+const SEVENTH_PRAYER_VERSE = 'paragraph-prayer-7.5';
+
+// Long enough for the reader to report and save its position.
+const SETTLE_DURATION_MS = 700;
+
+/** The test id of the paragraph that lies just below the top edge of the text. */
+function getFirstParagraph(page: Page) {
+  return page.getByTestId('prayer-text').evaluate((list) => {
+    const probeY = list.getBoundingClientRect().top + 20;
+    return [...list.querySelectorAll('[data-testid^="paragraph-"]')]
+      .find((row) => {
+        const { top, bottom } = row.getBoundingClientRect();
+        return top <= probeY && bottom > probeY;
+      })
+      ?.getAttribute('data-testid');
+  });
+}
+
+async function expectFirstParagraph(page: Page, testId: string) {
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await expect.poll(() => getFirstParagraph(page)).toBe(testId);
+}
+
+async function scrollToSeventhPrayer(page: Page) {
+  await page.goto('/prayers/morning');
+  const verse = page.getByTestId(SEVENTH_PRAYER_VERSE);
+  await page.getByTestId('prayer-text').hover();
+  while ((await verse.count()) === 0) {
+    await page.mouse.wheel(0, 500);
+    await page.waitForTimeout(50);
+  }
+  await expect(async () => {
+    await verse.evaluate((row) => row.scrollIntoView());
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    expect(await getFirstParagraph(page)).toBe(SEVENTH_PRAYER_VERSE);
+  }).toPass();
+}
+
+async function pressUntilDisabled(page: Page, name: string) {
+  while (await page.getByRole('button', { name }).isEnabled()) {
+    await press(page, name);
+  }
+}
+
+test.beforeEach(({ page }) => setClock(page, '2027-02-01T07:05:00'));
+
+test('acceptance 1: the morning prayers open on a fresh install in airplane mode', async ({
+  page,
+}) => {
+  await setOnline(page, false);
+  await page.goto('/');
+
+  await press(page, 'Prayers', 'tab');
+  await press(page, /^Morning/);
+
+  await expect(page.getByText('In the name of the Father')).toBeInViewport();
+});
+
+test('the same paragraph stays first from 100% to 200% to 80%', async ({ page }) => {
+  await scrollToSeventhPrayer(page);
+  await press(page, 'Text');
+
+  await pressUntilDisabled(page, 'Larger text');
+  await expectFirstParagraph(page, SEVENTH_PRAYER_VERSE);
+
+  await pressUntilDisabled(page, 'Smaller text');
+  await expectFirstParagraph(page, SEVENTH_PRAYER_VERSE);
+});
+
+test('the same paragraph stays first after rotation', async ({ page }) => {
+  await scrollToSeventhPrayer(page);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expectFirstParagraph(page, SEVENTH_PRAYER_VERSE);
+});
+
+test('the same paragraph is first after a restart and Continue', async ({ page }) => {
+  await scrollToSeventhPrayer(page);
+
+  await page.goto('/');
+  await press(page, /^Continue/);
+
+  await expectFirstParagraph(page, SEVENTH_PRAYER_VERSE);
+});
+
+test('a search result opens with its paragraph first', async ({ page }) => {
+  await page.goto('/prayers');
+  await page.getByRole('textbox').fill('threefold sun');
+
+  await press(page, /Seventh prayer/);
+
+  await expectFirstParagraph(page, 'paragraph-prayer-7.5');
+});
+
+test('the last prayer of a section can be bookmarked', async ({ page }) => {
+  await page.goto('/prayers/evening?prayer=before-sleep');
+
+  await expectFirstParagraph(page, 'paragraph-before-sleep.0');
+
+  await expect(page.getByRole('button', { name: 'Bookmark On going to sleep' })).toBeVisible();
+});

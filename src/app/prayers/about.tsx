@@ -1,0 +1,1 @@
+export { AboutTranslationScreen as default } from '@/components/prayers/AboutTranslationScreen';

@@ -1,0 +1,1 @@
+export { CanonsScreen as default } from '@/components/prayers/CanonsScreen';
