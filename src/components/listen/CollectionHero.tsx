@@ -15,7 +15,6 @@ import { COLLECTION_LABELS, type TrackCollection } from '@/lib/listen/tracks';
 import { formatCount } from '@/lib/text/format';
 
 const PICTURES: Record<TrackCollection, number> = { prayer: artwork.dawn, choir: artwork.dusk };
-const PICTURE_WIDTH = 250;
 
 interface CollectionHeroProps {
   collection: TrackCollection;
@@ -52,31 +51,33 @@ export function CollectionHero({ collection, tracks }: CollectionHeroProps): Rea
     );
   }
   return (
-    <View style={[styles.hero, { backgroundColor: colors.imageScrim }]}>
-      <Picture source={PICTURES[collection]} contentPosition="top" style={styles.picture} />
-      <LinearGradient
-        colors={[colors.imageScrim, `${colors.imageScrim}00`]}
-        start={{ x: 0.02, y: 0 }}
-        end={{ x: 0.5, y: 0 }}
-        style={[styles.picture, styles.fade]}
-      />
+    <View style={[styles.hero, styles.row, { backgroundColor: colors.imageScrim }]}>
       <View style={styles.content}>{content}</View>
+      <View style={styles.pictureFrame}>
+        <Picture
+          source={PICTURES[collection]}
+          contentPosition="top"
+          style={StyleSheet.absoluteFill}
+        />
+        <LinearGradient
+          colors={[colors.imageScrim, `${colors.imageScrim}C2`, `${colors.imageScrim}00`]}
+          locations={[0.02, 0.45, 1]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={styles.fade}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { borderRadius: radii.hero, overflow: 'hidden' },
-  picture: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: 0,
-    width: '68%',
-    maxWidth: PICTURE_WIDTH,
-  },
-  // Shifted past the picture, so that rounding leaves no bright edge.
-  fade: { transform: [{ translateX: -1 }] },
-  content: { width: 172, gap: spacing.xs, padding: spacing.lg },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  content: { zIndex: 1, width: 172, gap: spacing.xs, padding: spacing.lg },
   button: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  // The picture starts under the text and ends past the card, which brings the church forward.
+  pictureFrame: { flex: 1, maxWidth: 300, marginLeft: -66, marginRight: -36 },
+  // It starts outside the picture, so that rounding leaves no bright edge.
+  fade: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 100 },
 });

@@ -50,7 +50,7 @@ function StorageCard(): ReactElement {
         />
         {imageSizeBytes ? (
           <AppText variant="caption" color="onSurfaceVariant" align="center">
-            Pictures kept for offline reading take another {formatFileSize(imageSizeBytes)}.
+            Offline pictures take another {formatFileSize(imageSizeBytes)}.
           </AppText>
         ) : null}
       </View>

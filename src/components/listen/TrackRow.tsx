@@ -16,7 +16,7 @@ import { getTrackPhase, isActivePhase } from '@/lib/listen/playback';
 import { formatDuration } from '@/lib/text/format';
 
 import { DownloadButton } from './DownloadButton';
-import { formatDownloadStatus } from './downloadText';
+import { DOWNLOAD_FAILURE_ADVICE, formatDownloadStatus } from './downloadText';
 import { PHASE_LABELS } from './playbackText';
 
 interface TrackRowProps {
@@ -73,6 +73,11 @@ export const TrackRow = memo(function TrackRow({
               {duration} ·{' '}
               <TextSpan style={hasFailed && { color: colors.rubric }}>{statusText}</TextSpan>
             </AppText>
+            {downloadStatus === 'failed' && (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {DOWNLOAD_FAILURE_ADVICE}
+              </AppText>
+            )}
           </View>
         </Touchable>
         <DownloadButton track={track} onRequestDelete={onRequestDelete} />

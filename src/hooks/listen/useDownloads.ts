@@ -2,7 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useListenQueues } from '@/context/ListenProvider';
 import type { AudioTrack } from '@/lib/feed/types';
-import { type Downloads, type DownloadStatus, getDownloadStatus } from '@/lib/listen/downloadQueue';
+import {
+  type Downloads,
+  type DownloadStatus,
+  getDownloadStatus,
+  type RestoreStatus,
+} from '@/lib/listen/downloadQueue';
 
 import { useStoreValue } from './useStoreValue';
 
@@ -40,6 +45,6 @@ export function useDownloadActions(): DownloadActions {
   };
 }
 
-export function useRestoreStatus(): 'pending' | 'restored' | 'failed' {
+export function useRestoreStatus(): RestoreStatus {
   return useStoreValue(useListenQueues().downloadQueue.restoreStatus, (status) => status);
 }

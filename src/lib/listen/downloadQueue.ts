@@ -16,6 +16,8 @@ import { getTrackKey } from './tracks';
 
 export type DownloadStatus = 'absent' | 'queued' | 'downloading' | 'saved' | 'failed';
 
+export type RestoreStatus = 'pending' | 'restored' | 'failed';
+
 interface Download {
   track: AudioTrack;
   status: DownloadStatus;
@@ -26,7 +28,7 @@ export type Downloads = ReadonlyMap<string, Download>;
 
 export interface DownloadQueue {
   downloads: ReadonlyStore<Downloads>;
-  restoreStatus: ReadonlyStore<'pending' | 'restored' | 'failed'>;
+  restoreStatus: ReadonlyStore<RestoreStatus>;
   /** The whole percentage of the track that is downloading. */
   percent: ReadonlyStore<number>;
   /** Reads the stored downloads, unless that has succeeded, and continues the interrupted ones. */
@@ -58,7 +60,7 @@ export function createDownloadQueue({
   networkMonitor,
 }: Services): DownloadQueue {
   const downloads = createStore<Downloads>(new Map());
-  const restoreStatus = createStore<'pending' | 'restored' | 'failed'>('pending');
+  const restoreStatus = createStore<RestoreStatus>('pending');
   const percent = createStore(0);
   // Changes of rows, files and state run one at a time; only a transfer runs beside them.
   const enqueueChange = createTaskQueue();
