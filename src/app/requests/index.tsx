@@ -1,0 +1,1 @@
+export { RequestHistoryScreen as default } from '@/components/requests/RequestHistoryScreen';

@@ -1,0 +1,173 @@
+import { useRouter } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+
+import { PendingQuery } from '@/components/requests/PendingQuery';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { PillButton } from '@/components/ui/PillButton';
+import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TopBar } from '@/components/ui/TopBar';
+import { maxTextScales } from '@/constants/typography';
+import { useShowToast } from '@/context/ToastProvider';
+import { useNameLists } from '@/hooks/commemoration/useNameLists';
+import { useDeleteName } from '@/hooks/commemoration/useNameMutations';
+import { useShareNameLists } from '@/hooks/commemoration/useShareNameLists';
+import { useOpenNewDraft } from '@/hooks/requests/useRequestMutations';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { useToday } from '@/hooks/useToday';
+import {
+  type CommemorationName,
+  LIST_LABELS,
+  NAME_LISTS,
+  type NameDetails,
+  type NameList,
+  type NameLists,
+} from '@/lib/commemoration/types';
+import { addListedNames, createDraft } from '@/lib/requests/draft';
+
+import { EmptyNameList } from './EmptyNameList';
+import { NameEditorSheet } from './NameEditorSheet';
+import { NamePickerSheet } from './NamePickerSheet';
+import { ReorderableNames } from './ReorderableNames';
+
+// A name added to a longer list can land below the visible rows.
+const VISIBLE_ROW_COUNT = 5;
+
+type OpenSheet = { type: 'editor'; entry?: CommemorationName } | { type: 'picker' };
+
+function NameTabs({ lists, list }: { lists: NameLists; list: NameList }): ReactElement {
+  const router = useRouter();
+  const segments = NAME_LISTS.map((value) => ({
+    value,
+    label: LIST_LABELS[value] + (lists[value].length > 0 ? ` · ${lists[value].length}` : ''),
+  }));
+
+  return (
+    <SegmentedControl
+      segments={segments}
+      selectedValue={list}
+      onChange={(value) => router.setParams({ list: value })}
+    />
+  );
+}
+
+function NameListBody({ lists, list }: { lists: NameLists; list: NameList }): ReactElement {
+  const router = useRouter();
+  const today = useToday();
+  const showToast = useShowToast();
+  const { mutate: deleteName } = useDeleteName();
+  const { mutate: openNewDraft } = useOpenNewDraft((draftId) =>
+    router.push(`/requests/new?draft=${draftId}`),
+  );
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const entries = lists[list];
+  const tabs = <NameTabs lists={lists} list={list} />;
+
+  const editEntry = useCallback(
+    (entry: CommemorationName) => setSheet({ type: 'editor', entry }),
+    [],
+  );
+  const addEntry = (): void => setSheet({ type: 'editor' });
+  const closeSheet = (): void => setSheet(undefined);
+
+  function showSavedName(details: NameDetails, entry?: CommemorationName): void {
+    closeSheet();
+    router.setParams({ list: details.list });
+    if (details.list !== entry?.list && lists[details.list].length > VISIBLE_ROW_COUNT) {
+      showToast({ text: `${details.name} is now at the end of the list.` });
+    }
+  }
+
+  function openRequest(pickedEntries: CommemorationName[]): void {
+    const emptyDraft = createDraft(list === 'living' ? 'health' : 'repose');
+    openNewDraft({ draft: addListedNames(emptyDraft, pickedEntries, today) });
+  }
+
+  return (
+    <>
+      {entries.length === 0 ? (
+        <ScreenScroll>
+          {tabs}
+          <EmptyNameList list={list} onAdd={addEntry} />
+        </ScreenScroll>
+      ) : (
+        <>
+          <ReorderableNames
+            key={list}
+            list={list}
+            entries={entries}
+            header={tabs}
+            onEdit={editEntry}
+          />
+          <ScreenFooter>
+            <AdaptiveRow>
+              <PillButton
+                variant="outline"
+                label="Send as request"
+                maxScale={maxTextScales.caption}
+                onPress={() => setSheet({ type: 'picker' })}
+              />
+              <PillButton
+                icon="plus"
+                label="Add a name"
+                maxScale={maxTextScales.caption}
+                onPress={addEntry}
+              />
+            </AdaptiveRow>
+          </ScreenFooter>
+        </>
+      )}
+      {sheet?.type === 'editor' && (
+        <NameEditorSheet
+          list={list}
+          entry={sheet.entry}
+          onSaved={(details) => showSavedName(details, sheet.entry)}
+          onDelete={(entry) => {
+            closeSheet();
+            // The editor can reorder the entry, so its own copy may hold a stale position.
+            deleteName(entries.find(({ id }) => id === entry.id) ?? entry);
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'picker' && (
+        <NamePickerSheet list={list} onPick={openRequest} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+export function CommemorationScreen({ list }: { list: NameList }): ReactElement {
+  const router = useRouter();
+  const shareLists = useShareNameLists();
+  const listsQuery = useNameLists();
+  const lists = listsQuery.data;
+  useScreenAwake();
+
+  return (
+    <Screen>
+      <TopBar title="My commemoration list">
+        {lists && lists.living.length + lists.departed.length > 0 && (
+          <>
+            <IconButton
+              icon="clipboard-arrow-down-outline"
+              label="Import names"
+              onPress={() => router.push(`/commemoration/import?list=${list}`)}
+            />
+            <IconButton
+              icon="share-variant-outline"
+              label="Share as text"
+              onPress={() => shareLists(lists)}
+            />
+          </>
+        )}
+      </TopBar>
+      {lists ? (
+        <NameListBody lists={lists} list={list} />
+      ) : (
+        <PendingQuery query={listsQuery} failureTitle="Your list did not open" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { useNameLists } from '@/hooks/commemoration/useNameLists';
+import { useMoveName } from '@/hooks/commemoration/useNameMutations';
+import type { CommemorationName } from '@/lib/commemoration/types';
+
+/** Reorders without dragging. A move is stored at once. */
+export function NamePositionRow({ entry }: { entry: CommemorationName }): ReactNode {
+  const { list } = entry;
+  const entries = useNameLists().data?.[list] ?? [];
+  const { mutate: moveName } = useMoveName();
+  const fromIndex = entries.findIndex(({ id }) => id === entry.id);
+
+  if (fromIndex < 0 || entries.length < 2) {
+    return null;
+  }
+  return (
+    <ListRow
+      title={`Number ${fromIndex + 1} of ${entries.length}`}
+      titleVariant="body"
+      style={{ paddingVertical: 0, paddingRight: 0 }}
+      trailing={
+        <View style={{ flexDirection: 'row' }}>
+          <IconButton
+            icon="arrow-up"
+            label="Move up"
+            disabled={fromIndex === 0}
+            onPress={() => moveName({ list, fromIndex, toIndex: fromIndex - 1 })}
+          />
+          <IconButton
+            icon="arrow-down"
+            label="Move down"
+            disabled={fromIndex === entries.length - 1}
+            onPress={() => moveName({ list, fromIndex, toIndex: fromIndex + 1 })}
+          />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PillButton } from '@/components/ui/PillButton';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { maxTextScales } from '@/constants/typography';
+import { useInitialDraft } from '@/hooks/requests/useInitialDraft';
+import type { DraftSource } from '@/lib/requests/openDraft';
+
+import { PendingQuery } from './PendingQuery';
+import { RequestForm } from './RequestForm';
+
+export function RequestFormScreen(source: DraftSource): ReactElement {
+  const router = useRouter();
+  const draftQuery = useInitialDraft(source);
+
+  return (
+    <Screen>
+      <TopBar title="Prayer request">
+        <PillButton
+          variant="text"
+          icon="history"
+          label="History"
+          maxScale={maxTextScales.tab}
+          onPress={() => router.push('/requests')}
+        />
+      </TopBar>
+      {draftQuery.data ? (
+        <RequestForm key={draftQuery.dataUpdatedAt} initialDraft={draftQuery.data} />
+      ) : (
+        <PendingQuery query={draftQuery} failureTitle="The form did not open" />
+      )}
+    </Screen>
+  );
+}

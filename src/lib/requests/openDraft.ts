@@ -1,0 +1,33 @@
+import { toLocalIsoDate } from '@/lib/calendar/dates';
+import { listNames } from '@/lib/commemoration/repository';
+import type { Database } from '@/lib/services/database';
+
+import { addListedNames, createDraft } from './draft';
+import { findLatestDraft, findRequest } from './repository';
+import type { RequestDraft } from './types';
+
+export interface DraftSource {
+  /** Opens this draft; an unused id starts an empty one. */
+  draftId?: string;
+  /** Starts a repose request for this entry of the commemoration list. */
+  departedId?: string;
+}
+
+/** Without a source, resumes the latest draft or starts an empty one. */
+export async function openDraft(
+  database: Database,
+  { draftId, departedId }: DraftSource,
+): Promise<RequestDraft> {
+  if (draftId) {
+    const request = await findRequest(database, draftId);
+    if (!request) {
+      return { ...createDraft(), id: draftId };
+    }
+    return request.status === 'draft' ? request : createDraft();
+  }
+  if (departedId) {
+    const entries = (await listNames(database)).departed.filter(({ id }) => id === departedId);
+    return addListedNames(createDraft('repose'), entries, toLocalIsoDate(new Date()));
+  }
+  return (await findLatestDraft(database)) ?? createDraft();
+}
