@@ -13,7 +13,7 @@ class SavingHandler:
     def __init__(self, mail_directory: Path) -> None:
         self._mail_directory = mail_directory
 
-    async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
+    async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:
         self._save_mail(envelope.original_content or b"")
         return "250 OK"
 

@@ -1,4 +1,5 @@
 import io
+import math
 from pathlib import Path
 from typing import IO
 
@@ -10,7 +11,8 @@ from lampada.media.models import MediaFile
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 MAX_MEGAPIXELS = 120
-FULL_SIZE_EDGE_PIXELS = 2048
+# Just under half of a phone photo's 4,032 pixels, so that its JPEG is decoded at half size.
+FULL_SIZE_EDGE_PIXELS = 2000
 THUMBNAIL_EDGE_PIXELS = 640
 JPEG_QUALITY = 85
 
@@ -50,6 +52,8 @@ def decode_image(source: IO[bytes]) -> Image.Image:
             f"{MAX_MEGAPIXELS} megapixels."
         )
     icc_profile = image.info.get("icc_profile")
+    scale = min(1, FULL_SIZE_EDGE_PIXELS / max(image.size))
+    image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
     if image.mode == "I;16":
         # convert() clips 16-bit values to white instead of scaling them.
         image = image.point(lambda value: value / 256).convert("L")

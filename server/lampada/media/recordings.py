@@ -63,9 +63,10 @@ def convert_video(source: IO[bytes], output_stem: Path) -> MediaFile:
         video_stream = find_video_stream(container)
         if video_stream is None:
             raise RejectedFileError(NOT_VIDEO_MESSAGE)
-        if video_stream.cctx.codec.canonical_name not in PLAYABLE_VIDEO_CODECS:
+        codec_name = video_stream.cctx.codec.canonical_name
+        if codec_name not in PLAYABLE_VIDEO_CODECS:
             raise RejectedFileError(
-                f"is in a format that phones cannot play ({video_stream.cctx.codec.canonical_name}). "
+                f"is in a format that phones cannot play ({codec_name}). "
                 "Export it as an MP4 file with H.264 video."
             )
         frame = decode_thumbnail_frame(container, video_stream)

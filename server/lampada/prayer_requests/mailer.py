@@ -43,7 +43,7 @@ class SmtpMailer:
                 start_tls=settings.smtp_security == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except (aiosmtplib.SMTPException, OSError) as error:
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             raise convert_smtp_error(error) from error
 
 
