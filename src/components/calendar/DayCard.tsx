@@ -41,7 +41,7 @@ export function DayCard({ day, isToday }: { day: CalendarDay; isToday: boolean }
             {title}
           </AppText>
           {subtitle && !isLargeText ? (
-            <AppText variant="serifBody" numberOfLines={1}>
+            <AppText variant="serifBody" numberOfLines={2}>
               {subtitle}
             </AppText>
           ) : null}

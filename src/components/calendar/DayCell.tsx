@@ -53,7 +53,15 @@ export function DayCell({ day, isToday, isSelected, isWide, onPress }: DayCellPr
         { backgroundColor: colors[getBackground(day, isSelected)], borderColor: colors.surface },
       ]}
     >
-      {isToday && <View style={[styles.todayOutline, { borderColor: colors.primary }]} />}
+      {isToday && (
+        <View
+          style={[
+            styles.todayOutline,
+            isSelected && styles.innerOutline,
+            { borderColor: colors[resolveColor('primary')] },
+          ]}
+        />
+      )}
       <AppText
         variant="itemTitle"
         color={resolveColor(isRubric ? 'rubric' : 'onSurface')}
@@ -93,5 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.icon,
   },
   todayOutline: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: radii.icon - 1 },
+  innerOutline: { inset: 2, borderWidth: 1, borderRadius: radii.icon - 3 },
   marks: { flexDirection: 'row', alignItems: 'center', height: MARK_SIZE + 2 },
 });

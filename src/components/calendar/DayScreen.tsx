@@ -18,7 +18,7 @@ import {
   MAX_YEAR,
   MIN_YEAR,
 } from '@/lib/calendar/dates';
-import { formatWeekdayDayMonth } from '@/lib/calendar/formatDate';
+import { formatDayMonth, formatDayMonthYear, formatWeekday } from '@/lib/calendar/formatDate';
 
 import { DayFastCard } from './DayFastCard';
 import { DayFeastCard } from './DayFeastCard';
@@ -27,18 +27,29 @@ import { DaySaints } from './DaySaints';
 
 const CALENDAR_STYLE_NAMES = { julian: 'old (Julian)', revised_julian: 'new (revised Julian)' };
 
+/** The number of characters that fit on one line of the top bar. */
+const MAX_TITLE_LENGTH = 20;
+
+/** "Friday 25 April" or "Wed 24 September", with the year when it is not that of `today`. */
+function formatBarTitle(date: IsoDate, today: IsoDate): string {
+  const isCurrentYear = getDateParts(date).year === getDateParts(today).year;
+  const dateText = isCurrentYear ? formatDayMonth(date) : formatDayMonthYear(date);
+  const weekday = formatWeekday(date);
+  const fullTitle = `${weekday} ${dateText}`;
+  return fullTitle.length <= MAX_TITLE_LENGTH ? fullTitle : `${weekday.slice(0, 3)} ${dateText}`;
+}
+
 function DayDetail({ date }: { date: IsoDate }): ReactElement {
   const router = useRouter();
   const day = useCalendarDay(date);
   const calendarStyle = useCalendarStyle();
-  const { year } = getDateParts(date);
-  const yearSuffix = year === getDateParts(useToday()).year ? '' : ` ${year}`;
+  const today = useToday();
   const previousDate = addDaysToDate(date, -1);
   const nextDate = addDaysToDate(date, 1);
 
   return (
     <ScreenWithTabBar activeTab="calendar">
-      <TopBar title={formatWeekdayDayMonth(date) + yearSuffix}>
+      <TopBar title={formatBarTitle(date, today)}>
         <IconButton
           icon="chevron-left"
           label="Previous day"
@@ -52,7 +63,7 @@ function DayDetail({ date }: { date: IsoDate }): ReactElement {
           onPress={() => router.setParams({ date: nextDate })}
         />
       </TopBar>
-      <ScreenScroll key={date}>
+      <ScreenScroll key={date} tabIndex={0}>
         <DayFeastCard day={day} />
         <DayFastCard day={day} />
         {day.saints.length > 0 && <DaySaints saints={day.saints} />}

@@ -26,7 +26,7 @@ export function MonthGrid({ days, today, selectedDate, onPressDay }: MonthGridPr
   const { textScale } = useTheme();
   const isWide = useWindowDimensions().width / textScale >= WIDE_CELL_WINDOW_WIDTH;
 
-  // Cells are keyed by position, so a change of month updates them instead of mounting new ones.
+  // Cells are keyed by date, so the release of a swipe cannot press a day of the new month.
   return (
     <View style={styles.grid}>
       <View aria-hidden style={[styles.week, styles.weekdayNames]}>
@@ -49,6 +49,7 @@ export function MonthGrid({ days, today, selectedDate, onPressDay }: MonthGridPr
             <View key={weekday} style={styles.column}>
               {day && (
                 <DayCell
+                  key={day.date}
                   day={day}
                   isToday={day.date === today}
                   isSelected={day.date === selectedDate}

@@ -59,12 +59,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderTopWidth: 1,
   },
-  entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minWidth: '33%',
-    paddingRight: 2,
-  },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, columnGap: spacing.lg },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -55,7 +55,7 @@ export function NextFeastCard(): ReactElement | null {
         </AppText>
         <AppText variant="itemTitle">{feast.title}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {isLargeText ? fullDate : formatWeekday(date)} · {daysUntil}
+          {isLargeText ? `${fullDate}\n${daysUntil}` : `${formatWeekday(date)} · ${daysUntil}`}
         </AppText>
       </View>
       {!isLargeText && <Icon name="chevron-right" color="onSurfaceVariant" />}

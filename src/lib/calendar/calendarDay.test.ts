@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { MENAION } from '@/content/calendar/menaion';
 import type { MonasteryFeast } from '@/lib/feed/types';
+import { setTimeZone } from '@test/timeZone';
 
 import { getCalendarDay, listCalendarDays } from './calendarDay';
 import { getWeekday, MAX_YEAR, MIN_YEAR, WEEKDAY } from './dates';
@@ -35,6 +36,19 @@ function expectNoViolations(isViolation: (day: CalendarDay) => boolean) {
 test.each(CALENDAR_STYLES)('computes every day of 2023 to 2030 in the %s style', (style) => {
   expect(listCalendarDays('2023-01-01', '2030-12-31', style)).toHaveLength(2922);
 });
+
+// Apia skipped 30 December 2011 and moved to UTC+13; Sao Paulo's clocks changed at midnight.
+test.each(['Pacific/Apia', 'America/Sao_Paulo', 'Europe/London'])(
+  'a year is the same in %s as in UTC',
+  (timeZone) => {
+    setTimeZone('UTC');
+    const expectedDays = listCalendarDays('2011-01-01', '2011-12-31', 'julian');
+
+    setTimeZone(timeZone);
+
+    expect(listCalendarDays('2011-01-01', '2011-12-31', 'julian')).toEqual(expectedDays);
+  },
+);
 
 test('no Wednesday or Friday is none or oil', () => {
   const fastWeekdays: number[] = [WEEKDAY.wednesday, WEEKDAY.friday];
