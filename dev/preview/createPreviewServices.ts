@@ -6,6 +6,7 @@ import { createPreviewAudioPlayer } from './audioPlayer';
 import { createPreviewConfessionStore } from './confessionStore';
 import { createPreviewDeviceAuthenticator } from './deviceAuthenticator';
 import { createPreviewFileStore } from './fileStore';
+import { createPreviewImageCache } from './imageCache';
 import { createPreviewLinkOpener } from './linkOpener';
 import { createPreviewNetworkMonitor } from './networkMonitor';
 import { createPreviewNotifier } from './notifier';
@@ -22,6 +23,7 @@ export function createPreviewServices(): Services {
     database: createMainDatabase(),
     deviceAuthenticator: createPreviewDeviceAuthenticator(),
     fileStore: createPreviewFileStore(),
+    imageCache: createPreviewImageCache(),
     linkOpener: createPreviewLinkOpener(),
     networkMonitor: createPreviewNetworkMonitor(),
     notifier: createPreviewNotifier(),

@@ -6,6 +6,7 @@ import { createConfessionStore } from './confessionStore';
 import { createMainDatabase } from './database';
 import { createDeviceAuthenticator } from './deviceAuthenticator';
 import { createFileStore } from './fileStore';
+import { createImageCache } from './imageCache';
 import { createLinkOpener } from './linkOpener';
 import { createNetworkMonitor } from './networkMonitor';
 import { createNotifier } from './notifier';
@@ -22,6 +23,7 @@ export function createNativeServices(): Services {
     database: createMainDatabase(),
     deviceAuthenticator: createDeviceAuthenticator(),
     fileStore: createFileStore(),
+    imageCache: createImageCache(),
     linkOpener: createLinkOpener(),
     networkMonitor: createNetworkMonitor(),
     notifier: createNotifier(),

@@ -5,6 +5,7 @@ import { createFakeConfessionStore } from './confessionStore';
 import { createTestDatabase } from './database';
 import { createFakeDeviceAuthenticator } from './deviceAuthenticator';
 import { createFakeFileStore } from './fileStore';
+import { createFakeImageCache } from './imageCache';
 import { createFakeNetworkMonitor } from './networkMonitor';
 import { createFakeNotifier } from './notifier';
 import { FakePhotoPager } from './PhotoPager';
@@ -24,6 +25,7 @@ export async function createFakeServices({ feed = buildFeed(), isOnline = true }
     database: await createTestDatabase(),
     deviceAuthenticator: createFakeDeviceAuthenticator(),
     fileStore: createFakeFileStore(networkMonitor, feed),
+    imageCache: createFakeImageCache(),
     linkOpener: {
       openExternally: jest.fn(async () => {}),
       openInApp: jest.fn(async () => {}),

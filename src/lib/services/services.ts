@@ -6,6 +6,7 @@ import type { ConfessionStore } from './confessionStore';
 import type { Database } from './database';
 import type { DeviceAuthenticator } from './deviceAuthenticator';
 import type { FileStore } from './fileStore';
+import type { ImageCache } from './imageCache';
 import type { LinkOpener } from './linkOpener';
 import type { NetworkMonitor } from './networkMonitor';
 import type { Notifier } from './notifier';
@@ -22,6 +23,7 @@ export interface Services {
   database: Database;
   deviceAuthenticator: DeviceAuthenticator;
   fileStore: FileStore;
+  imageCache: ImageCache;
   linkOpener: LinkOpener;
   networkMonitor: NetworkMonitor;
   notifier: Notifier;

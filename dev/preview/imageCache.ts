@@ -1,0 +1,14 @@
+import type { ImageCache } from '@/lib/services/imageCache';
+
+/** A page cannot query the HTTP cache, but an image that loads while offline came from it. */
+export function createPreviewImageCache(): ImageCache {
+  return {
+    hasImage: (uri) =>
+      new Promise((resolve) => {
+        const image = new Image();
+        image.onload = () => resolve(true);
+        image.onerror = () => resolve(false);
+        image.src = uri;
+      }),
+  };
+}

@@ -1,0 +1,18 @@
+import { Image } from 'expo-image';
+
+import { createImageCache } from './imageCache';
+
+jest.mock('expo-image', () => ({ Image: { getCachePathAsync: jest.fn() } }));
+
+const CACHED_URI = 'https://monastery.example.org/media/domes.jpg';
+
+test.each([
+  [CACHED_URI, true],
+  ['https://monastery.example.org/media/porch.jpg', false],
+])('hasImage(%s) resolves to %s', async (uri, expected) => {
+  jest
+    .mocked(Image.getCachePathAsync)
+    .mockImplementation(async (key) => (key === CACHED_URI ? '/cache/1f3a' : null));
+
+  expect(await createImageCache().hasImage(uri)).toBe(expected);
+});
