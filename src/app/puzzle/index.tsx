@@ -1,0 +1,1 @@
+export { PuzzlePickerScreen as default } from '@/components/puzzle/PuzzlePickerScreen';
