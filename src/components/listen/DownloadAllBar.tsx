@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { PillButton } from '@/components/ui/PillButton';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeProvider';
 import { useDownloadActions, useDownloads } from '@/hooks/listen/useDownloads';
 import type { AudioTrack } from '@/lib/feed/types';
 import { type DownloadStatus, getDownloadStatus } from '@/lib/listen/downloadQueue';
@@ -12,6 +13,7 @@ import { formatFileSize } from '@/lib/listen/formatFileSize';
 import { sumSizeBytes } from '@/lib/listen/tracks';
 
 export function DownloadAllBar({ tracks }: { tracks: readonly AudioTrack[] }): ReactElement {
+  const { isLargeText } = useTheme();
   const downloads = useDownloads();
   const { addDownloads, removeDownloads } = useDownloadActions();
   const filterTracks = (...statuses: DownloadStatus[]) =>
@@ -19,12 +21,13 @@ export function DownloadAllBar({ tracks }: { tracks: readonly AudioTrack[] }): R
   const pendingTracks = filterTracks('queued', 'downloading');
   const missingTracks = filterTracks('absent', 'failed');
   const savedCount = tracks.length - pendingTracks.length - missingTracks.length;
+  const buttonVariant = isLargeText ? 'tonal' : 'text';
 
   function renderAction(): ReactElement {
     if (pendingTracks.length > 0) {
       return (
         <PillButton
-          variant="text"
+          variant={buttonVariant}
           icon="stop-circle-outline"
           label="Stop downloads"
           onPress={() => removeDownloads(pendingTracks)}
@@ -34,7 +37,7 @@ export function DownloadAllBar({ tracks }: { tracks: readonly AudioTrack[] }): R
     if (missingTracks.length > 0) {
       return (
         <PillButton
-          variant="text"
+          variant={buttonVariant}
           icon="tray-arrow-down"
           label={`Download all · ${formatFileSize(sumSizeBytes(missingTracks))}`}
           onPress={() => addDownloads(missingTracks)}
@@ -45,8 +48,8 @@ export function DownloadAllBar({ tracks }: { tracks: readonly AudioTrack[] }): R
   }
 
   return (
-    <View style={styles.bar}>
-      <AppText variant="eyebrow" color="onSurfaceVariant">
+    <View style={!isLargeText && styles.row}>
+      <AppText variant="eyebrow" color="onSurfaceVariant" style={styles.count}>
         {savedCount} of {tracks.length} saved
       </AppText>
       <View style={styles.action}>{renderAction()}</View>
@@ -55,13 +58,13 @@ export function DownloadAllBar({ tracks }: { tracks: readonly AudioTrack[] }): R
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginVertical: -spacing.sm,
-    paddingLeft: spacing.xs,
   },
+  count: { paddingLeft: spacing.xs, paddingVertical: spacing.sm },
   action: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
 });

@@ -94,5 +94,5 @@ export function ListenScreen({ requestedCollection }: ListenScreenProps): ReactE
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: 2 * spacing.xl, paddingTop: spacing.xl },
+  footer: { gap: spacing.sm, padding: spacing.xl },
 });

@@ -44,7 +44,7 @@ export function MiniPlayer(): ReactNode {
           <Touchable
             aria-label={`Open the player: ${track.title}, ${subtitle}`}
             onPress={() => router.push('/player')}
-            style={styles.openArea}
+            style={[styles.openArea, isLargeText && styles.withoutCover]}
           >
             {!isLargeText && <Picture source={artwork.logo} style={styles.cover} />}
             <View style={styles.texts}>
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.sm,
   },
+  withoutCover: { paddingLeft: spacing.card },
   cover: { width: 46, height: 46, borderRadius: radii.icon },
   texts: { flex: 1 },
   progress: { height: 3 },

@@ -7,6 +7,7 @@ import { Picture } from '@/components/ui/Picture';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { artwork } from '@/constants/artwork';
 import { radii, shadows, spacing } from '@/constants/layout';
+import { maxTextScales } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeProvider';
 import { useFeed } from '@/hooks/feed/useFeed';
 import { useCanPlay } from '@/hooks/listen/useCanPlay';
@@ -20,6 +21,8 @@ import { TransportControls } from './TransportControls';
 
 /** The height of everything but the cover at 100% text, system bars included. */
 const CONTROLS_HEIGHT = 500;
+/** The same with large text or with the failure notice. */
+const TALL_CONTROLS_HEIGHT = 625;
 const MIN_COVER_SIZE = 120;
 const MAX_COVER_SIZE = 420;
 
@@ -31,8 +34,7 @@ export function NowPlaying({ track }: { track: AudioTrack }): ReactElement {
   const hasFailed = usePlayback(({ phase }) => phase === 'failed');
 
   // The cover gives way, so that the controls are on screen without scrolling.
-  const freeHeight =
-    hasFailed || isLargeText ? height - 1.25 * CONTROLS_HEIGHT : height - CONTROLS_HEIGHT;
+  const freeHeight = height - (hasFailed || isLargeText ? TALL_CONTROLS_HEIGHT : CONTROLS_HEIGHT);
   const coverSize = Math.min(
     Math.max(freeHeight, MIN_COVER_SIZE),
     width - 2 * spacing.xl,
@@ -51,7 +53,7 @@ export function NowPlaying({ track }: { track: AudioTrack }): ReactElement {
         <AppText role="heading" variant={isLargeText ? 'barTitle' : 'display'} align="center">
           {track.title}
         </AppText>
-        <AppText color="onSurfaceVariant" align="center">
+        <AppText color="onSurfaceVariant" align="center" maxScale={maxTextScales.caption}>
           {monasteryName || COLLECTION_LABELS[track.collection].title}
         </AppText>
       </View>

@@ -8,12 +8,20 @@ export const COLLECTION_LABELS: Record<TrackCollection, { shortTitle: string; ti
   choir: { shortTitle: 'Choir', title: 'Monastery choir' },
 };
 
+// Each change of a download's status looks up the key of every track in the list.
+const keysByTrack = new WeakMap<AudioTrack, string>();
+
 /**
  * Identifies a recording and names its file. The key includes the URL, so a recording that the
  * editor replaces under the same id is not mistaken for the saved one.
  */
 export function getTrackKey(track: AudioTrack): string {
-  return getFileNameForUrl(`${track.id}-${track.url}`);
+  let key = keysByTrack.get(track);
+  if (key === undefined) {
+    key = getFileNameForUrl(`${track.id}-${track.url}`);
+    keysByTrack.set(track, key);
+  }
+  return key;
 }
 
 export function sumSizeBytes(items: readonly { sizeBytes: number }[]): number {
