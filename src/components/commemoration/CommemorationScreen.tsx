@@ -36,23 +36,14 @@ const VISIBLE_ROW_COUNT = 5;
 
 type OpenSheet = { type: 'editor'; entry?: CommemorationName } | { type: 'picker' };
 
-function NameTabs({ lists, list }: { lists: NameLists; list: NameList }): ReactElement {
-  const router = useRouter();
-  const segments = NAME_LISTS.map((value) => ({
-    value,
-    label: LIST_LABELS[value] + (lists[value].length > 0 ? ` · ${lists[value].length}` : ''),
+function listSegments(lists: NameLists): { value: NameList; label: string }[] {
+  return NAME_LISTS.map((list) => ({
+    value: list,
+    label: LIST_LABELS[list] + (lists[list].length > 0 ? ` · ${lists[list].length}` : ''),
   }));
-
-  return (
-    <SegmentedControl
-      segments={segments}
-      selectedValue={list}
-      onChange={(value) => router.setParams({ list: value })}
-    />
-  );
 }
 
-function NameListBody({ lists, list }: { lists: NameLists; list: NameList }): ReactElement {
+function NameListBody({ lists }: { lists: NameLists }): ReactElement {
   const router = useRouter();
   const today = useToday();
   const showToast = useShowToast();
@@ -60,9 +51,12 @@ function NameListBody({ lists, list }: { lists: NameLists; list: NameList }): Re
   const { mutate: openNewDraft } = useOpenNewDraft((draftId) =>
     router.push(`/requests/new?draft=${draftId}`),
   );
+  const [list, setList] = useState<NameList>('living');
   const [sheet, setSheet] = useState<OpenSheet>();
   const entries = lists[list];
-  const tabs = <NameTabs lists={lists} list={list} />;
+  const tabs = (
+    <SegmentedControl segments={listSegments(lists)} selectedValue={list} onChange={setList} />
+  );
 
   const editEntry = useCallback(
     (entry: CommemorationName) => setSheet({ type: 'editor', entry }),
@@ -73,7 +67,7 @@ function NameListBody({ lists, list }: { lists: NameLists; list: NameList }): Re
 
   function showSavedName(details: NameDetails, entry?: CommemorationName): void {
     closeSheet();
-    router.setParams({ list: details.list });
+    setList(details.list);
     if (details.list !== entry?.list && lists[details.list].length > VISIBLE_ROW_COUNT) {
       showToast({ text: `${details.name} is now at the end of the list.` });
     }
@@ -138,8 +132,7 @@ function NameListBody({ lists, list }: { lists: NameLists; list: NameList }): Re
   );
 }
 
-export function CommemorationScreen({ list }: { list: NameList }): ReactElement {
-  const router = useRouter();
+export function CommemorationScreen(): ReactElement {
   const shareLists = useShareNameLists();
   const listsQuery = useNameLists();
   const lists = listsQuery.data;
@@ -149,22 +142,15 @@ export function CommemorationScreen({ list }: { list: NameList }): ReactElement 
     <Screen>
       <TopBar title="My commemoration list">
         {lists && lists.living.length + lists.departed.length > 0 && (
-          <>
-            <IconButton
-              icon="clipboard-arrow-down-outline"
-              label="Import names"
-              onPress={() => router.push(`/commemoration/import?list=${list}`)}
-            />
-            <IconButton
-              icon="share-variant-outline"
-              label="Share as text"
-              onPress={() => shareLists(lists)}
-            />
-          </>
+          <IconButton
+            icon="share-variant-outline"
+            label="Share as text"
+            onPress={() => shareLists(lists)}
+          />
         )}
       </TopBar>
       {lists ? (
-        <NameListBody lists={lists} list={list} />
+        <NameListBody lists={lists} />
       ) : (
         <PendingQuery query={listsQuery} failureTitle="Your list did not open" />
       )}

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,27 +9,24 @@ import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeProvider';
 import type { NameList } from '@/lib/commemoration/types';
 
+import { ImportNamesButton } from './ImportNamesButton';
+
 interface EmptyNameListProps {
   list: NameList;
   onAdd: () => void;
 }
 
 export function EmptyNameList({ list, onAdd }: EmptyNameListProps): ReactElement {
-  const router = useRouter();
   const { isLargeText } = useTheme();
 
   return (
     <PlaceholderCard
       title="Add the first name"
-      message="Keep the names of those you pray for. The list stays on this phone."
+      message={'Keep the names of those you pray for.\nThe list stays on this phone.'}
       illustration={!isLargeText && <Picture source={artwork.lamp} style={styles.lamp} />}
     >
       <PillButton icon="plus" label="Add a name" onPress={onAdd} style={styles.addButton} />
-      <PillButton
-        variant="text"
-        label="Paste a list"
-        onPress={() => router.push(`/commemoration/import?list=${list}`)}
-      />
+      <ImportNamesButton list={list} />
     </PlaceholderCard>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
+import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { PillButton } from '@/components/ui/PillButton';
@@ -59,6 +59,18 @@ export function NameEditorSheet(props: NameEditorSheetProps): ReactElement {
     }
   }
 
+  if (isConfirmingDiscard) {
+    const resumeEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <BottomSheet title="Discard your changes?" isVisible onClose={resumeEditing}>
+        <AppText color="onSurfaceVariant">What you have written is not saved yet.</AppText>
+        <AdaptiveRow>
+          <PillButton variant="outline" label="Keep editing" onPress={resumeEditing} />
+          <PillButton variant="danger" label="Discard" onPress={onClose} />
+        </AdaptiveRow>
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       title={entry ? editTitle : `Add to ${LIST_LABELS[list]}`}
@@ -124,15 +136,6 @@ export function NameEditorSheet(props: NameEditorSheetProps): ReactElement {
         )}
         <PillButton label="Save" isLoading={saveName.isPending} onPress={saveForm} />
       </AdaptiveRow>
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        title="Discard your changes?"
-        message="What you have written here is not saved yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
     </BottomSheet>
   );
 }

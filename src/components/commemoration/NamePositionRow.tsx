@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -21,9 +21,9 @@ export function NamePositionRow({ entry }: { entry: CommemorationName }): ReactN
     <ListRow
       title={`Number ${fromIndex + 1} of ${entries.length}`}
       titleVariant="body"
-      style={{ paddingVertical: 0, paddingRight: 0 }}
+      style={styles.row}
       trailing={
-        <View style={{ flexDirection: 'row' }}>
+        <View style={styles.buttons}>
           <IconButton
             icon="arrow-up"
             label="Move up"
@@ -41,3 +41,8 @@ export function NamePositionRow({ entry }: { entry: CommemorationName }): ReactN
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 0, paddingRight: 0 },
+  buttons: { flexDirection: 'row' },
+});

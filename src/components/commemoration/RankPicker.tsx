@@ -9,7 +9,7 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeProvider';
-import { capitalizeRank, RANKS } from '@/lib/commemoration/ranks';
+import { formatRankLabel, RANKS } from '@/lib/commemoration/ranks';
 import type { NameList } from '@/lib/commemoration/types';
 
 interface RankPickerProps {
@@ -18,8 +18,8 @@ interface RankPickerProps {
   onChange: (rank: string) => void;
 }
 
-function getRankLabel(rank: string): string {
-  return capitalizeRank(rank) || 'None';
+function getOptionLabel(rank: string): string {
+  return formatRankLabel(rank) || 'None';
 }
 
 export function RankPicker({ list, rank, onChange }: RankPickerProps): ReactElement {
@@ -31,9 +31,9 @@ export function RankPicker({ list, rank, onChange }: RankPickerProps): ReactElem
       <SectionLabel title="Rank (optional)" />
       <SurfaceCard style={[styles.card, { borderColor: colors.outline }]}>
         <ListRow
-          aria-label={`Rank: ${getRankLabel(rank)}`}
+          aria-label={`Rank: ${getOptionLabel(rank)}`}
           aria-expanded={isExpanded}
-          title={getRankLabel(rank)}
+          title={getOptionLabel(rank)}
           titleVariant="body"
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
           onPress={() => setIsExpanded(!isExpanded)}
@@ -56,7 +56,7 @@ export function RankPicker({ list, rank, onChange }: RankPickerProps): ReactElem
                 ]}
               >
                 <AppText variant="smallLabel" color={option === rank ? 'onPrimary' : 'onSurface'}>
-                  {getRankLabel(option)}
+                  {getOptionLabel(option)}
                 </AppText>
               </Touchable>
             ))}

@@ -12,6 +12,7 @@ import { useMoveName } from '@/hooks/commemoration/useNameMutations';
 import { useToday } from '@/hooks/useToday';
 import type { CommemorationName, NameList } from '@/lib/commemoration/types';
 
+import { ImportNamesButton } from './ImportNamesButton';
 import { NameRow } from './NameRow';
 
 const PETITIONS: Record<NameList, string> = {
@@ -70,6 +71,8 @@ export function ReorderableNames(props: ReorderableNamesProps): ReactElement {
           </View>
         </View>
       }
+      ListFooterComponent={<ImportNamesButton list={list} />}
+      ListFooterComponentStyle={styles.footer}
       renderItem={({ item, index }) => (
         <NameRow
           entry={item}
@@ -85,6 +88,7 @@ export function ReorderableNames(props: ReorderableNamesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
+  footer: { paddingVertical: spacing.sm },
   header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -83,7 +83,7 @@ export function ReposeFields(props: ReposeFieldsProps): ReactElement {
           <SwitchRow
             icon="bell-outline"
             title="Remind me"
-            subtitle="The day before each memorial day"
+            subtitle="On the eve of each day"
             isOn={form.hasReminders}
             isInactive={permission === 'denied'}
             onChange={setHasReminders}

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { NamePickerSheet } from '@/components/commemoration/NamePickerSheet';
 import { AppText } from '@/components/ui/AppText';
@@ -15,6 +15,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/layout';
 import { useRequestForm } from '@/hooks/requests/useRequestForm';
+import { useScrollToBlock } from '@/hooks/requests/useScrollToBlock';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
 import { addListedNames, countSlips } from '@/lib/requests/draft';
@@ -29,9 +30,6 @@ const KIND_SEGMENTS = [
   { value: 'health', label: 'Health' },
   { value: 'repose', label: 'Repose' },
 ] as const;
-
-// Scrolling to the notices keeps the name field above them in view.
-const NAME_FIELD_MARGIN = 200;
 
 const OFFLINE_HINT = 'You are offline. It will be sent when you reconnect.';
 
@@ -52,8 +50,8 @@ export function RequestForm({ initialDraft }: { initialDraft: RequestDraft }): R
   const isOnline = useIsOnline();
   const form = useRequestForm(initialDraft);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const scrollRef = useRef<ScrollView>(null);
-  const slipBottomRef = useRef(0);
+  // Keeps the name field and its notices above the keyboard as the slip grows.
+  const { scrollProps, onBlockLayout, scrollToBlock } = useScrollToBlock();
   const { draft, updateDraft } = form;
   const slipCount = countSlips(draft.names.length);
   const noteLength = countCodePoints(normalizeNote(draft.note));
@@ -62,12 +60,12 @@ export function RequestForm({ initialDraft }: { initialDraft: RequestDraft }): R
   function submitForm(): void {
     form.submitForm({
       onStored: () => router.replace(`/requests/${draft.id}`),
-      onNotice: () => scrollRef.current?.scrollTo({ y: slipBottomRef.current - NAME_FIELD_MARGIN }),
+      onNotice: scrollToBlock,
     });
   }
 
   return (
-    <ScreenScroll ref={scrollRef}>
+    <ScreenScroll {...scrollProps}>
       <SegmentedControl
         segments={KIND_SEGMENTS}
         selectedValue={draft.kind}
@@ -79,16 +77,17 @@ export function RequestForm({ initialDraft }: { initialDraft: RequestDraft }): R
           message={`A slip holds ${MAX_NAME_COUNT} names, so these ${draft.names.length} will be sent as ${slipCount} slips.`}
         />
       )}
-      <View
-        onLayout={({ nativeEvent: { layout } }) => {
-          slipBottomRef.current = layout.y + layout.height;
-        }}
-      >
-        <RequestSlip draft={draft} onChange={updateDraft} onImport={() => setIsPickerOpen(true)} />
+      <View onLayout={onBlockLayout} style={styles.slipBlock}>
+        <RequestSlip
+          draft={draft}
+          onChange={updateDraft}
+          onAdd={scrollToBlock}
+          onImport={() => setIsPickerOpen(true)}
+        />
+        {draft.notices.map((notice) => (
+          <NoticeBanner key={notice} icon="information-outline" message={notice} />
+        ))}
       </View>
-      {draft.notices.map((notice) => (
-        <NoticeBanner key={notice} icon="information-outline" message={notice} />
-      ))}
 
       <SectionLabel title="Request type" />
       <RowGroup role="radiogroup" aria-label="Request type">
@@ -143,6 +142,7 @@ export function RequestForm({ initialDraft }: { initialDraft: RequestDraft }): R
 }
 
 const styles = StyleSheet.create({
+  slipBlock: { gap: spacing.md },
   consent: { paddingHorizontal: spacing.xs, paddingVertical: 0 },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hintText: { flexShrink: 1 },

@@ -73,10 +73,12 @@ function SlipPager({ slipIndex, slipCount, onChange }: SlipPagerProps): ReactEle
 interface RequestSlipProps {
   draft: RequestDraft;
   onChange: (changes: Partial<RequestDraft>) => void;
+  /** Called after the text of the name field is added. */
+  onAdd: () => void;
   onImport: () => void;
 }
 
-export function RequestSlip({ draft, onChange, onImport }: RequestSlipProps): ReactElement {
+export function RequestSlip({ draft, onChange, onAdd, onImport }: RequestSlipProps): ReactElement {
   const { colors } = useTheme();
   const [selectedSlipIndex, setSelectedSlipIndex] = useState(0);
   const slips = splitIntoSlips(draft.names);
@@ -88,6 +90,7 @@ export function RequestSlip({ draft, onChange, onImport }: RequestSlipProps): Re
   function addNames(pendingText: string): void {
     onChange(addPendingNames({ ...draft, pendingText }));
     setSelectedSlipIndex(slips.length - 1);
+    onAdd();
   }
 
   function removeName(name: string): void {

@@ -48,12 +48,12 @@ export function formatRankedName(entry: CommemorationName, today: IsoDate): stri
   return `${formatRank(entry, today)} ${entry.name}`.trim();
 }
 
-/** "Priest" */
-export function capitalizeRank(rank: string): string {
-  return rank.charAt(0).toUpperCase() + rank.slice(1);
+/** "Priest". In a sans-serif typeface "Ill" reads as a Roman numeral, so it has other words. */
+export function formatRankLabel(rank: string): string {
+  return rank === 'ill' ? 'In illness' : rank.charAt(0).toUpperCase() + rank.slice(1);
 }
 
 /** "Priest · Godfather". It holds the private comment, so it is for the screen only. */
 export function formatEntryDetails(entry: CommemorationName, today: IsoDate): string {
-  return [capitalizeRank(formatRank(entry, today)), entry.note].filter(Boolean).join(' · ');
+  return [formatRankLabel(formatRank(entry, today)), entry.note].filter(Boolean).join(' · ');
 }
