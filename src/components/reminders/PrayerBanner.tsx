@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ import { useSettings } from '@/context/SettingsProvider';
 import { NightSurface, useTheme } from '@/context/ThemeProvider';
 import type { PrayerReminder } from '@/lib/reminders/prayerReminders';
 
+const MIN_WIDTH_FOR_ICON = 360;
 const ENTERING_ANIMATION = FadeInUp.duration(250).easing(Easing.out(Easing.ease));
 
 interface PrayerBannerProps {
@@ -26,6 +27,7 @@ interface PrayerBannerProps {
 export function PrayerBanner({ prayer, onOpen, onDismiss }: PrayerBannerProps): ReactElement {
   const { isLargeText } = useTheme();
   const time = useSettings().settings[prayer.timeKey];
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const maxScale = maxTextScales.caption;
   const openButton = <PillButton label="Open" maxScale={maxScale} onPress={onOpen} />;
@@ -49,7 +51,7 @@ export function PrayerBanner({ prayer, onOpen, onDismiss }: PrayerBannerProps): 
         ]}
       >
         <View style={styles.row}>
-          {!isLargeText && <IconSquare icon={prayer.icon} />}
+          {!isLargeText && width >= MIN_WIDTH_FOR_ICON && <IconSquare icon={prayer.icon} />}
           <View style={styles.texts}>
             <AppText variant="itemTitle" maxScale={maxScale}>
               {prayer.title}

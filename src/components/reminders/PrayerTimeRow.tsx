@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ICON_ROW_INSET } from '@/components/ui/Divider';
 import { playLightHaptic } from '@/components/ui/haptics';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { SwitchIndicator } from '@/components/ui/SwitchRow';
@@ -15,6 +16,9 @@ import type { TimeOfDay } from '@/lib/reminders/timeOfDay';
 
 import { TimeDialog } from './TimeDialog';
 
+// The window width, at normal text size, below which the title would break inside a word.
+const MIN_SINGLE_LINE_WIDTH = 340;
+
 interface PrayerTimeRowProps {
   reminder: PrayerReminder;
   isInactive: boolean;
@@ -22,10 +26,12 @@ interface PrayerTimeRowProps {
 
 export function PrayerTimeRow({ reminder, isInactive }: PrayerTimeRowProps): ReactElement {
   const { title, icon, alertKey, timeKey } = reminder;
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, textScale } = useTheme();
+  const { width } = useWindowDimensions();
   const { settings, updateSettings } = useSettings();
   const enableReminder = useEnableReminder();
   const [isPickingTime, setIsPickingTime] = useState(false);
+  const isStacked = isLargeText || width < MIN_SINGLE_LINE_WIDTH * textScale;
   const isOn = settings[alertKey];
   const time = settings[timeKey];
 
@@ -45,15 +51,18 @@ export function PrayerTimeRow({ reminder, isInactive }: PrayerTimeRowProps): Rea
 
   return (
     <View style={styles.row}>
-      {!isLargeText && <IconSquare icon={icon} />}
-      <AppText variant="label" style={isLargeText ? styles.stackedTitle : styles.title}>
-        {title}
-      </AppText>
+      <View style={[styles.heading, isStacked ? styles.fullWidth : styles.fill]}>
+        {!isLargeText && <IconSquare icon={icon} />}
+        <AppText variant="label" style={styles.fill}>
+          {title}
+        </AppText>
+      </View>
       <Touchable
         aria-label={`${title} time, ${time}`}
         onPress={() => setIsPickingTime(true)}
         style={[
           styles.time,
+          isStacked && !isLargeText && styles.belowTitle,
           { backgroundColor: colors.surfaceVariant, borderColor: colors.divider },
         ]}
       >
@@ -92,8 +101,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1, marginLeft: spacing.xs },
-  stackedTitle: { width: '100%' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
+  belowTitle: { marginLeft: ICON_ROW_INSET - spacing.card },
   time: {
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

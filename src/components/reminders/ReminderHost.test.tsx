@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { addNames } from '@/lib/commemoration/repository';
 import { changeAppState } from '@test/appState';
 import { buildFeed } from '@test/builders/feed';
 import { buildFixedFeast } from '@test/builders/reminders';
+import { placeNextPiece } from '@test/puzzle';
 import { createReminderServices, deliverNotification, tapNotification } from '@test/reminders';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 import { setTimeZone } from '@test/timeZone';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const EVENING_ID = 'prayer-evening';
 
@@ -32,18 +36,47 @@ describe('a tap', () => {
     expectOnlyHomeBehind();
   });
 
-  test.each(['/', '/monastery', '/settings', '/prayers/morning', '/prayers/evening'])(
-    'while %s is open opens the prayers, with Home behind them',
-    async (url) => {
-      const services = await renderWithReminders(url);
-      await deliverNotification(services, EVENING_ID);
+  test.each([
+    '/',
+    '/monastery',
+    '/settings',
+    '/confession',
+    '/requests/new',
+    '/prayers/morning',
+    '/prayers/evening',
+  ])('while %s is open opens the prayers, with Home behind them', async (url) => {
+    const services = await renderWithReminders(url);
+    await deliverNotification(services, EVENING_ID);
 
-      await tapNotification(services, EVENING_ID);
+    await tapNotification(services, EVENING_ID);
 
-      expect(screen).toHavePathname('/prayers/evening');
-      expectOnlyHomeBehind();
-    },
-  );
+    expect(screen).toHavePathname('/prayers/evening');
+    expectOnlyHomeBehind();
+  });
+
+  test('from a screen opened over another tab leaves only Home behind', async () => {
+    const services = await renderWithReminders('/monastery');
+    await press('Contacts');
+    await deliverNotification(services, EVENING_ID);
+
+    await tapNotification(services, EVENING_ID);
+
+    expect(screen).toHavePathname('/prayers/evening');
+    expectOnlyHomeBehind();
+  });
+
+  test('during a puzzle opens the prayers once the user agrees to leave', async () => {
+    const services = await renderWithReminders('/puzzle');
+    await press('Start');
+    await placeNextPiece();
+    await deliverNotification(services, EVENING_ID);
+    await tapNotification(services, EVENING_ID);
+
+    await press('Leave');
+
+    expect(screen).toHavePathname('/prayers/evening');
+    expectOnlyHomeBehind();
+  });
 
   test('on a feast opens its day', async () => {
     const services = await renderWithReminders();
@@ -53,6 +86,21 @@ describe('a tap', () => {
     await tapNotification(services, id);
 
     expect(screen).toHavePathname('/calendar/2027-10-14');
+  });
+
+  test('on a memorial day opens a request for the departed', async () => {
+    const services = await createReminderServices({});
+    const details = { list: 'departed', name: 'Anna', rank: '', note: '' };
+    await addNames(services.database, [
+      { ...details, reposeDate: '2027-01-30', hasReminders: true },
+    ]);
+    await renderApp({ services });
+    const [id] = services.notifier.pending.keys();
+    await deliverNotification(services, id);
+
+    await tapNotification(services, id);
+
+    expect(screen).toHavePathname('/requests/new');
   });
 
   test.each(['/confession', 'https://example.org/prayers/morning', '/prayers/morning/../..'])(

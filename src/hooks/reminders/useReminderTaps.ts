@@ -1,30 +1,16 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { isReminderRoute } from '@/lib/reminders/isReminderRoute';
 
-/** Opens `route` with only Home behind it. */
-export function openReminderRoute(route: string): void {
-  if (router.canDismiss()) {
-    router.dismissTo('/');
-  } else {
-    router.navigate('/');
-  }
-  router.push(route);
-}
-
-/** Opens the screen of each tapped notification. Call it beside the mounted root navigator. */
-export function useReminderTaps(): void {
+/** Calls `openRoute` for each tapped reminder. Call it beside the mounted root navigator. */
+export function useReminderTaps(openRoute: (route: string) => void): void {
   const { notifier } = useServices();
+  const onTap = useEffectEvent((route: string) => {
+    if (isReminderRoute(route)) {
+      openRoute(route);
+    }
+  });
 
-  useEffect(
-    () =>
-      notifier.onTap((route) => {
-        if (isReminderRoute(route)) {
-          openReminderRoute(route);
-        }
-      }),
-    [notifier],
-  );
+  useEffect(() => notifier.onTap((route) => onTap(route)), [notifier]);
 }
