@@ -5,6 +5,12 @@ import { addAppStateListener } from './appState';
 // expo-router/testing-library installs Reanimated's mock, which lacks useComposedEventHandler.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+// jest-expo's mock of the native module returns undefined.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+
 // Nothing is laid out in Jest, so FlashList receives a fixed viewport and row size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

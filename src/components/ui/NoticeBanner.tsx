@@ -25,7 +25,7 @@ export function NoticeBanner({
   tone = 'primary',
   onPress,
 }: NoticeBannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { foreground, background } = TONES[tone];
   const bannerStyle = [
     styles.banner,
@@ -36,7 +36,7 @@ export function NoticeBanner({
   ];
   const content = (
     <>
-      <Icon name={icon} size={22} color={foreground} />
+      {!isLargeText && <Icon name={icon} size={22} color={foreground} />}
       <View style={styles.texts}>
         {title ? (
           <AppText variant="label" color={foreground}>
@@ -45,7 +45,7 @@ export function NoticeBanner({
         ) : null}
         {message ? <AppText variant="caption">{message}</AppText> : null}
       </View>
-      {onPress && <Icon name="chevron-right" color={foreground} />}
+      {onPress && !isLargeText && <Icon name="chevron-right" color={foreground} />}
     </>
   );
 
