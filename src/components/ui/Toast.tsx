@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nightColors } from '@/constants/colors';
 import { radii, shadows, spacing } from '@/constants/layout';
 import { maxTextScales } from '@/constants/typography';
-import { NightSurface } from '@/context/ThemeProvider';
+import { NightSurface, useTheme } from '@/context/ThemeProvider';
 import { useShowToast, useToastMessage } from '@/context/ToastProvider';
 
 import { AppText } from './AppText';
@@ -21,6 +21,7 @@ const BOTTOM_OFFSET = 80;
 export function Toast(): ReactNode {
   const message = useToastMessage();
   const showToast = useShowToast();
+  const { isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -40,7 +41,10 @@ export function Toast(): ReactNode {
   return (
     <NightSurface>
       <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <AppText maxScale={maxTextScales.caption} style={styles.text}>
+        <AppText
+          maxScale={maxTextScales.caption}
+          style={[styles.text, isLargeText && action && styles.ownRow]}
+        >
           {text}
         </AppText>
         {action && (
@@ -71,12 +75,15 @@ const styles = StyleSheet.create({
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: nightColors.surfaceVariant,
     boxShadow: shadows.floating,
   },
-  text: { flex: 1, paddingVertical: spacing.sm },
+  text: { flexGrow: 1, flexBasis: 0, minWidth: 0, paddingVertical: spacing.sm },
+  ownRow: { flexBasis: '100%', paddingRight: spacing.lg },
 });
