@@ -60,6 +60,11 @@ export function ConfessionScreen(): ReactElement {
             title="Prayers before confession"
             onPress={() => router.push('/prayers/occasions?prayer=before-confession')}
           />
+          <ListRow
+            icon="orthodox-cross"
+            title="Canon of Repentance"
+            onPress={() => router.push('/prayers/canon-repentance')}
+          />
           <LastConfessionRow />
         </RowGroup>
       </ScreenScroll>

@@ -29,12 +29,12 @@ export function ServiceSchedule({ schedule }: { schedule: string }): ReactElemen
                 <AppText
                   variant="caption"
                   color="onSurfaceVariant"
-                  style={!isLargeText && styles.detail}
+                  style={!isLargeText && styles.days}
                 >
                   {line.days}
                 </AppText>
               )}
-              <AppText variant="label" style={[styles.time, !isLargeText && styles.detail]}>
+              <AppText variant="label" style={[styles.time, !isLargeText && styles.timeColumn]}>
                 {line.time}
               </AppText>
             </View>
@@ -47,7 +47,8 @@ export function ServiceSchedule({ schedule }: { schedule: string }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  name: { flex: 1 },
-  detail: { maxWidth: '36%', textAlign: 'right' },
+  name: { flex: 1, minWidth: '38%' },
+  days: { flexShrink: 1, textAlign: 'right' },
+  timeColumn: { maxWidth: '26%', textAlign: 'right' },
   time: { fontVariant: ['tabular-nums'] },
 });

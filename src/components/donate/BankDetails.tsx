@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
   // Wide enough for "Copied", so that the value beside it does not rewrap.
-  action: { gap: spacing.xs, minWidth: 74 },
+  action: { gap: spacing.xs, minWidth: 74, justifyContent: 'flex-end' },
 });

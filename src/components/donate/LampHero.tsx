@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +10,23 @@ import { useTheme } from '@/context/ThemeProvider';
 
 export function LampHero(): ReactElement {
   const { colors, isLargeText } = useTheme();
-  const background = { backgroundColor: colors.lampBackground };
+  // The picture's sides fade into the card, so that its glow ends without an edge.
+  const opaque = colors.lampBackground;
+  const transparent = `${opaque}00`;
+  const background = { backgroundColor: opaque };
 
   return (
     <View style={[styles.hero, !isLargeText && styles.row, background]}>
-      <Picture source={artwork.lamp} style={[styles.lamp, background]} />
+      <View style={styles.lamp}>
+        <Picture source={artwork.lamp} style={[StyleSheet.absoluteFill, background]} />
+        <LinearGradient
+          colors={[opaque, transparent, transparent, opaque]}
+          locations={[0, 0.2, 0.8, 1]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <View style={isLargeText ? styles.textsBelow : styles.textsBeside}>
         <AppText variant="eyebrow" color="onImageAccent">
           Your offering

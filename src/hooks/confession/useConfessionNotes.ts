@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { useShowToast } from '@/context/ToastProvider';
 import { logRejection } from '@/lib/logError';
 import type { ListedNote } from '@/lib/services/confessionStore';
 
@@ -33,8 +34,11 @@ export function useConfessionNote(noteId: string): UseQueryResult<ListedNote | n
 export function useEraseNotes(onErased?: () => void): () => void {
   const { confessionStore } = useServices();
   const queryClient = useQueryClient();
+  const showToast = useShowToast();
   return useMutation({
     mutationFn: () => confessionStore.eraseAll(),
+    meta: { showsOwnError: true },
+    onError: () => showToast({ text: 'The notes could not be erased. Please try again.' }),
     onSuccess() {
       // Unlike setQueryData, this creates no entry if the notes were locked in the meantime.
       queryClient.setQueriesData({ queryKey: NOTES_KEY, exact: true }, []);
