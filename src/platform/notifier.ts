@@ -11,7 +11,7 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { lightColors } from '@/constants/colors';
 import { logRejection } from '@/lib/logError';
@@ -79,7 +79,7 @@ export function createNotifier(): Notifier {
     }
   }
 
-  async function handleEvent({ type, detail }: Event): Promise<void> {
+  async function handleEvent({ type, detail }: Event, isForeground: boolean): Promise<void> {
     const { notification } = detail;
     if (!notification?.id) {
       return;
@@ -88,8 +88,6 @@ export function createNotifier(): Notifier {
       emitTap(notification);
     } else if (type === EventType.DELIVERED) {
       const { id, data } = notification;
-      // Notifee chooses the event type by process importance, which does not prove a visible app.
-      const isForeground = AppState.currentState === 'active';
       if (isForeground && data?.kind === 'prayer') {
         // Android has no foreground options, and its notification would cover the app's banner.
         logRejection('Dismissing a notification', notifee.cancelDisplayedNotification(id));
@@ -106,9 +104,9 @@ export function createNotifier(): Notifier {
     }
   }
 
-  notifee.onBackgroundEvent(handleEvent);
+  notifee.onBackgroundEvent((event) => handleEvent(event, false));
   notifee.onForegroundEvent((event) =>
-    logRejection('Handling a notification event', handleEvent(event)),
+    logRejection('Handling a notification event', handleEvent(event, true)),
   );
 
   return {
