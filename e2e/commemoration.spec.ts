@@ -54,6 +54,10 @@ test('a dragged name keeps its new position after a restart', async ({ page }) =
   await dragName(page, 'Anna', 'Cyril');
 
   await expect.poll(() => listMountedNames(page)).toEqual(['Basil', 'Cyril', 'Anna']);
+  // The row moves before the write ends; a later write that has ended proves that it did.
+  await press(page, 'Edit Anna');
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.reload();
   await expect.poll(() => listMountedNames(page)).toEqual(['Basil', 'Cyril', 'Anna']);
 });

@@ -9,6 +9,7 @@ import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TopBar } from '@/components/ui/TopBar';
 import { maxTextScales } from '@/constants/typography';
+import { useTheme } from '@/context/ThemeProvider';
 import { useShowToast } from '@/context/ToastProvider';
 import { useNameLists } from '@/hooks/commemoration/useNameLists';
 import { useDeleteName } from '@/hooks/commemoration/useNameMutations';
@@ -133,6 +134,7 @@ function NameListBody({ lists }: { lists: NameLists }): ReactElement {
 }
 
 export function CommemorationScreen(): ReactElement {
+  const { isLargeText } = useTheme();
   const shareLists = useShareNameLists();
   const listsQuery = useNameLists();
   const lists = listsQuery.data;
@@ -140,7 +142,7 @@ export function CommemorationScreen(): ReactElement {
 
   return (
     <Screen>
-      <TopBar title="My commemoration list">
+      <TopBar title={isLargeText ? 'My list' : 'My commemoration list'}>
         {lists && lists.living.length + lists.departed.length > 0 && (
           <IconButton
             icon="share-variant-outline"

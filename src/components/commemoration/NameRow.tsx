@@ -17,6 +17,9 @@ import type { CommemorationName } from '@/lib/commemoration/types';
 
 import { MemorialDayList } from './MemorialDayList';
 
+// Longer than a tap: a drag that starts after the finger has lifted would never end.
+const DRAG_DELAY_MS = 150;
+
 interface NameRowProps {
   entry: CommemorationName;
   index: number;
@@ -49,7 +52,9 @@ export const NameRow = memo(function NameRow(props: NameRowProps): ReactElement 
           icon="drag-horizontal-variant"
           label={`Reorder ${entry.name}`}
           color="onSurfaceVariant"
-          onPressIn={startDrag}
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={startDrag}
+          onPress={() => onEdit(entry)}
           {...moveActionProps}
         />
         <Touchable

@@ -23,6 +23,9 @@ const PETITIONS: Record<NameList, string> = {
 // In viewport heights. FlatList's default of 21 mounts about 200 animated rows.
 const WINDOW_SIZE = 5;
 
+// An active pan cancels the long press that starts a drag, so a trembling finger must not start it.
+const PAN_SLOP = 10;
+
 interface ReorderableNamesProps {
   list: NameList;
   entries: CommemorationName[];
@@ -36,7 +39,7 @@ export function ReorderableNames(props: ReorderableNamesProps): ReactElement {
   const today = useToday();
   const { mutate: moveName } = useMoveName();
   // Activating on vertical movement only leaves the swipe back to the navigator.
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-1, 1]));
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-PAN_SLOP, PAN_SLOP]));
 
   const moveEntry = useCallback(
     (fromIndex: number, toIndex: number) => {

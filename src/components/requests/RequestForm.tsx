@@ -106,7 +106,7 @@ export function RequestForm({ initialDraft }: { initialDraft: RequestDraft }): R
       <TextField
         label="Note (optional)"
         placeholder="Anything the monastery should know"
-        hint="The note goes by e-mail, so it is not for confession."
+        hint="Others may read the note. It is not for confession."
         counter={`${noteLength} / ${MAX_NOTE_LENGTH}`}
         error={noteLength > MAX_NOTE_LENGTH ? LONG_NOTE_MESSAGE : undefined}
         multiline

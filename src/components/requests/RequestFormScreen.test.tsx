@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createServicesWithNames } from '@test/builders/commemoration';
 import {
@@ -117,6 +118,19 @@ test('opens empty after a submission', async () => {
 
   await press('Done');
   await press('Requests');
+
+  expect(await screen.findByText('0 of 20')).toBeOnTheScreen();
+});
+
+test('empties a form lower in the stack when its draft is submitted from another', async () => {
+  await renderApp({ url: FORM_URL });
+  await addNamesToSlip('John');
+  act(() => router.push('/requests/new?departed=deleted-entry'));
+  await press('History');
+  await press('Continue');
+  await consentAndSubmit();
+
+  await press('Done');
 
   expect(await screen.findByText('0 of 20')).toBeOnTheScreen();
 });

@@ -23,7 +23,10 @@ export function describeStatus(request: PrayerRequest, isOnline: boolean): strin
         ? 'It is on its way to the monastery.'
         : 'The monastery could not be reached. Trying again shortly.';
     case 'failed':
-      return `${request.rejectionReason ?? `Not sent after ${MAX_ATTEMPT_COUNT} attempts.`} The names are kept.`;
+      return (
+        request.rejectionReason ??
+        `Not sent after ${MAX_ATTEMPT_COUNT} attempts. The names are kept.`
+      );
     case 'sent':
       return undefined;
   }

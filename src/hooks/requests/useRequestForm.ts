@@ -7,6 +7,7 @@ import { listRequestTypes, type RequestType } from '@/lib/requests/requestTypes'
 import { splitNames } from '@/lib/requests/text';
 import type { RequestDraft } from '@/lib/requests/types';
 
+import { useReloadForms } from './useInitialDraft';
 import { useSaveDraft, useSubmitDraft } from './useRequestMutations';
 
 interface RequestForm {
@@ -29,6 +30,7 @@ export function useRequestForm(initialDraft: RequestDraft): RequestForm {
   const [hasConsent, setHasConsent] = useState(false);
   const { mutate: saveDraft } = useSaveDraft();
   const submission = useSubmitDraft();
+  const reloadForms = useReloadForms();
   const requestTypes = listRequestTypes(useFeed(), editedDraft.kind);
   const selectedType =
     requestTypes.find(({ name }) => name === editedDraft.serviceType) ?? requestTypes[0];
@@ -58,7 +60,12 @@ export function useRequestForm(initialDraft: RequestDraft): RequestForm {
         updateDraft(completeDraft);
         onNotice();
       } else {
-        submission.mutate(completeDraft, { onSuccess: onStored });
+        submission.mutate(completeDraft, {
+          onSuccess() {
+            onStored();
+            reloadForms();
+          },
+        });
       }
     },
   };

@@ -8,13 +8,13 @@ import { deleteRequest, requeueRequest, saveDraft, submitDraft } from '@/lib/req
 import type { RequestDraft } from '@/lib/requests/types';
 import type { Database } from '@/lib/services/database';
 
-import { INITIAL_DRAFT_QUERY_KEY } from './useInitialDraft';
+import { useReloadForms } from './useInitialDraft';
 
 type RequestMutation<Variables> = UseMutationResult<void, Error, Variables>;
 
 function useRequestMutation<Variables>(
   write: (database: Database, variables: Variables) => Promise<void>,
-  onSuccess?: (variables: Variables) => unknown,
+  onSuccess?: (variables: Variables) => void,
 ): RequestMutation<Variables> {
   const { database } = useServices();
   const queryClient = useQueryClient();
@@ -45,11 +45,7 @@ export function useRetryRequest(): RequestMutation<string> {
 }
 
 export function useDeleteRequest(): RequestMutation<string> {
-  const queryClient = useQueryClient();
-  // The form can be mounted behind the history, showing the deleted draft.
-  return useRequestMutation<string>(deleteRequest, () =>
-    queryClient.invalidateQueries({ queryKey: INITIAL_DRAFT_QUERY_KEY }),
-  );
+  return useRequestMutation<string>(deleteRequest, useReloadForms());
 }
 
 /** Returns to the form that is in the stack, if any: two forms would overwrite one draft. */
