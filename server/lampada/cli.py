@@ -1,13 +1,16 @@
 """The `lampada` command: the production entry and its maintenance commands."""
 
 import json
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from typing import TextIO, TypeVar
 
 import anyio
 import click
 import uvicorn
+from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from lampada.accounts import service as accounts
 from lampada.api import create_api
@@ -25,6 +28,21 @@ def load_settings(settings_class: type[SettingsClass]) -> SettingsClass:
     except ValidationError as error:
         lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise click.ClickException("\n".join(["invalid environment variables", *lines])) from None
+
+
+@contextmanager
+def report_command_errors() -> Iterator[None]:
+    """Prints an account or database error as one message instead of a traceback."""
+    try:
+        yield
+    except accounts.AccountError as error:
+        raise click.ClickException(str(error)) from None
+    except DBAPIError as error:
+        if isinstance(error.orig, UndefinedTable):
+            raise click.ClickException(
+                "the database has no schema: run `lampada migrate`"
+            ) from None
+        raise click.ClickException(f"database error: {error.orig}") from None
 
 
 @click.group()
@@ -50,13 +68,16 @@ def run_server(host: str, port: int, workers: int) -> None:
         access_log=False,
         # There are no WebSocket routes, and uvicorn logs the address of each refused handshake.
         ws="none",
+        # On a busy machine a worker's imports outlast the default of 5 s, and it is killed.
+        timeout_worker_healthcheck=60,
     )
 
 
 @cli.command("migrate")
 def migrate_database() -> None:
     """Creates or upgrades the database schema."""
-    upgrade_database(load_settings(DatabaseSettings).database_url)
+    with report_command_errors():
+        upgrade_database(load_settings(DatabaseSettings).database_url)
     click.echo("The database schema is up to date.")
 
 
@@ -65,10 +86,8 @@ def run_account_operation(operation: Callable[..., Awaitable[None]], *arguments:
         async with open_transaction(load_settings(DatabaseSettings).database_url) as database:
             await operation(database, *arguments)
 
-    try:
+    with report_command_errors():
         anyio.run(run_in_transaction)
-    except accounts.AccountError as error:
-        raise click.ClickException(str(error)) from None
 
 
 def prompt_for_password() -> str:

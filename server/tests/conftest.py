@@ -49,6 +49,13 @@ def database_url(migrated_database_url):
 
 
 @pytest.fixture
+def empty_database_url():
+    database_name = f"lampada_test_empty_{os.getpid()}"
+    yield create_database(database_name)
+    drop_database(database_name)
+
+
+@pytest.fixture
 def unused_port():
     with socket.socket() as probe:
         probe.bind(("127.0.0.1", 0))

@@ -41,3 +41,17 @@ def test_migrate_has_no_default_database():
     result = CliRunner().invoke(cli, ["migrate"], env={"DATABASE_URL": None})
 
     assert "DATABASE_URL: Field required" in result.output
+
+
+def test_migrate_reports_an_unreachable_database(unused_port):
+    environment = {"DATABASE_URL": f"postgresql://127.0.0.1:{unused_port}/lampada"}
+
+    assert "database error" in CliRunner().invoke(cli, ["migrate"], env=environment).output
+
+
+def test_account_command_asks_for_the_migration_first(empty_database_url):
+    environment = {"DATABASE_URL": empty_database_url}
+
+    result = CliRunner().invoke(cli, ["delete-editor", "anna"], env=environment)
+
+    assert "run `lampada migrate`" in result.output

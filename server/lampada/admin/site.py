@@ -23,7 +23,7 @@ from lampada.admin.content.request_types import RequestTypeView
 from lampada.admin.middleware import add_security_headers, limit_form_size, report_database_outage
 from lampada.admin.pages.inbox import InboxView
 from lampada.admin.pages.overview import OverviewView
-from lampada.admin.pages.previews import PreviewsView
+from lampada.admin.pages.previews import preview_article, preview_feast
 from lampada.admin.pages.reading import SlipsView, TodayView
 from lampada.admin.pages.uploads import receive_upload
 from lampada.config import Settings
@@ -79,11 +79,13 @@ def mount_admin(app: Starlette, settings: Settings, session_factory: SessionFact
         # Dates follow the monastery's time zone, not the browser's.
         timezone_config=None,
     )
-    for view in [*build_menu(), PreviewsView()]:
-        admin.add_view(view)
+    for section in build_menu():
+        admin.add_view(section)
     admin.routes += [
         Route("/literata.ttf", get_font, name="font"),
         Route("/uploads/{kind}", receive_upload, methods=["POST"], name="upload"),
+        Route("/previews/article", preview_article, methods=["POST"]),
+        Route("/previews/feast", preview_feast, methods=["POST"]),
     ]
     admin.templates.env.filters.update(
         format_count=formatting.format_count,

@@ -55,6 +55,12 @@ async def test_every_post_route_refuses_an_editor_without_a_csrf_token(app, edit
     assert status_codes == dict.fromkeys(paths, 403)
 
 
+async def test_login_leads_to_the_overview(visitor):
+    response = await visitor.log_in()
+
+    assert response.headers["Location"] == "https://testserver/admin/"
+
+
 async def test_login_ignores_case_and_spaces_in_the_username(visitor):
     await visitor.log_in(username=" Anna ")
 

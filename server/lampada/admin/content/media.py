@@ -19,17 +19,17 @@ COLLECTION_LABELS = {TrackCollection.CHOIR: "Choir", TrackCollection.PRAYER: "Au
 # The keys are the section ids of the prayer book that is bundled in the app.
 PRAYER_SECTION_LABELS = {
     "morning": "Morning prayers",
-    "evening": "Prayers before sleep",
-    "before-communion": "Before Communion",
-    "after-communion": "After Communion",
+    "evening": "Evening prayers",
+    "before-communion": "Before communion",
+    "after-communion": "After communion",
     "canon-repentance": "Canon of Repentance",
     "canon-theotokos": "Canon to the Theotokos",
     "canon-guardian-angel": "Canon to the Guardian Angel",
     "akathist-theotokos": "Akathist to the Theotokos",
     "paschal-hours": "Paschal Hours",
     "paschal-canon": "Paschal Canon",
-    "departed": "Prayers for the departed",
-    "occasions": "Prayers for occasions",
+    "departed": "For the departed",
+    "occasions": "For every occasion",
 }
 
 

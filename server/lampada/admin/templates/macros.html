@@ -17,10 +17,10 @@
   </div>
 {% endmacro %}
 
-{# `question` makes confirmation.js ask before the form is submitted. #}
+{# `question` makes page.js ask before submitting. The form is inert until that script has loaded. #}
 {% macro render_post_form(action, question=none, warning="") %}
   <form method="post" action="{{ action }}" class="inline-form"
-        {% if question %}data-confirm-question="{{ question }}" data-confirm-warning="{{ warning }}"{% endif %}>
+        {% if question %}inert data-confirm-question="{{ question }}" data-confirm-warning="{{ warning }}"{% endif %}>
     {{ csrf_input(request) }}
     {{ caller() }}
   </form>

@@ -1,5 +1,8 @@
+const DOUBLE_SUBMIT_INTERVAL_MS = 5000;
+
 export function attachContentForm(form) {
   let isUnsaved = 'isUnsaved' in form.dataset;
+  let lastSubmitTime = -Infinity;
 
   function updateConditionalFields() {
     for (const field of form.querySelectorAll('[data-shown-when-name]')) {
@@ -12,7 +15,10 @@ export function attachContentForm(form) {
     isUnsaved = true;
     updateConditionalFields();
   });
-  form.addEventListener('submit', () => {
+  form.addEventListener('submit', (event) => {
+    // The second submission of a double click would add the item twice.
+    if (event.timeStamp - lastSubmitTime < DOUBLE_SUBMIT_INTERVAL_MS) event.preventDefault();
+    else lastSubmitTime = event.timeStamp;
     isUnsaved = false;
   });
   window.addEventListener('beforeunload', (event) => {

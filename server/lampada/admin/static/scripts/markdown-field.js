@@ -36,6 +36,7 @@ function showCaptions(preview) {
   for (const image of preview.querySelectorAll('img')) {
     const caption = document.createElement('small');
     caption.textContent = image.alt;
+    image.alt = '';
     image.after(caption);
   }
 }

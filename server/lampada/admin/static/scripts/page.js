@@ -21,6 +21,7 @@ export function attachConfirmation(form) {
     };
     dialog.showModal();
   });
+  form.inert = false;
 }
 
 export function attachPrintButton(button) {

@@ -39,6 +39,7 @@
   outline-offset: -1px;
 }
 ::placeholder {
+  font-style: italic;
   color: var(--outline);
 }
 textarea {
