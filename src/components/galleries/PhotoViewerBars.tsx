@@ -10,6 +10,8 @@ import { useTheme } from '@/context/ThemeProvider';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { Photo } from '@/lib/feed/types';
 
+export const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.xs;
+
 // 85% as a hexadecimal colour suffix: text stays legible over a white photo.
 const BAR_OPACITY = 'D9';
 const MAX_CAPTION_HEIGHT_RATIO = 0.25;

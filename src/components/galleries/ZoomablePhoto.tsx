@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PillButton } from '@/components/ui/PillButton';
 import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
@@ -14,6 +15,8 @@ import { useZoom, type ZoomOptions } from '@/hooks/galleries/useZoom';
 import type { Photo } from '@/lib/feed/types';
 import { fitSize } from '@/lib/galleries/zoom';
 
+import { TOP_BAR_HEIGHT } from './PhotoViewerBars';
+
 const FADE_DURATION_MS = 150;
 
 interface ZoomablePhotoProps extends ZoomOptions {
@@ -24,8 +27,12 @@ interface ZoomablePhotoProps extends ZoomOptions {
 export function ZoomablePhoto({ photo, label, ...zoomOptions }: ZoomablePhotoProps): ReactElement {
   const { apiClient } = useServices();
   const { isNight } = useTheme();
+  const insets = useSafeAreaInsets();
   const [hasFailed, setHasFailed] = useState(false);
-  const size = fitSize(photo, zoomOptions.viewport);
+  const { width, height } = zoomOptions.viewport;
+  // In portrait, a tall photo starts below the top bar, which would cover the cross on a dome.
+  const margin = height > width ? insets.top + TOP_BAR_HEIGHT : 0;
+  const size = fitSize(photo, { width, height: height - 2 * margin });
   const { gesture, contentStyle } = useZoom(size, zoomOptions);
 
   if (hasFailed) {

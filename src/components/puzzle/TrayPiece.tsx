@@ -41,7 +41,7 @@ export function TrayPiece({
   const center = getCellCenter(tray, trayIndex);
   const frame = { left: center.x - size / 2, top: center.y - size / 2, width: size, height: size };
   const crop = getCellOrigin({ origin: { x: 0, y: 0 }, columnCount, cellSize: size }, piece);
-  const { gesture, dragStyle } = usePieceDrag({
+  const { gesture, containerStyle, dragStyle } = usePieceDrag({
     piece,
     center,
     size,
@@ -54,40 +54,46 @@ export function TrayPiece({
   // Not a Touchable: its pressed state would fade the piece for the length of a drag.
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.piece, isSelected && styles.raised, frame, dragStyle]}>
-        <Pressable
-          role="button"
-          aria-label={isSelected ? `${label}, selected` : label}
-          onPress={onSelect}
-          style={styles.button}
-        >
-          {({ pressed }) => (
-            <>
-              <Picture
-                source={source}
-                contentPosition="top"
-                // Every piece shows the same image, which is then decoded once.
-                cachePolicy="memory"
-                style={[styles.picture, { left: -crop.x, top: -crop.y, width: size * columnCount }]}
-              />
-              <View
-                style={[
-                  styles.outline,
-                  isSelected || pressed
-                    ? { borderWidth: 3, borderColor: colors.primary }
-                    : { borderWidth: 1.5, borderColor: colors.surface },
-                ]}
-              />
-            </>
-          )}
-        </Pressable>
+      <Animated.View style={[styles.container, frame, containerStyle]}>
+        <Animated.View style={[styles.piece, isSelected && styles.raised, dragStyle]}>
+          <Pressable
+            role="button"
+            aria-label={isSelected ? `${label}, selected` : label}
+            onPress={onSelect}
+            style={styles.button}
+          >
+            {({ pressed }) => (
+              <>
+                <Picture
+                  source={source}
+                  contentPosition="top"
+                  // Every piece shows the same image, which is then decoded once.
+                  cachePolicy="memory"
+                  style={[
+                    styles.picture,
+                    { left: -crop.x, top: -crop.y, width: size * columnCount },
+                  ]}
+                />
+                <View
+                  style={[
+                    styles.outline,
+                    isSelected || pressed
+                      ? { borderWidth: 3, borderColor: colors.primary }
+                      : { borderWidth: 1.5, borderColor: colors.surface },
+                  ]}
+                />
+              </>
+            )}
+          </Pressable>
+        </Animated.View>
       </Animated.View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  piece: { position: 'absolute', borderRadius: PIECE_RADIUS, boxShadow: shadows.card },
+  container: { position: 'absolute' },
+  piece: { flex: 1, borderRadius: PIECE_RADIUS, boxShadow: shadows.card },
   raised: { boxShadow: shadows.floating },
   button: { flex: 1, borderRadius: PIECE_RADIUS, overflow: 'hidden' },
   picture: { position: 'absolute', aspectRatio: 1, pointerEvents: 'none' },

@@ -20,7 +20,7 @@ export function useStartedVideo(): StartedVideo {
   const [wasAudioActive, setWasAudioActive] = useState(isAudioActive);
   const [startedVideoId, setStartedVideoId] = useState<string | null>(null);
 
-  // The audio player reports a pause some time after the video has started, so only a change counts.
+  // The audio player reports its pause after the video has started, so only a change counts.
   const hasAudioStarted = isAudioActive && !wasAudioActive;
   if (isAudioActive !== wasAudioActive) {
     setWasAudioActive(isAudioActive);

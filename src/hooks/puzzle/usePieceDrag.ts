@@ -30,9 +30,14 @@ interface PieceDragOptions {
   onDrop: (slot: number) => void;
 }
 
+type AnimatedViewStyle = ReturnType<typeof useAnimatedStyle<ViewStyle>>;
+
 interface PieceDrag {
+  /** For the view that stays in the tray and receives the touches, with `containerStyle`. */
   gesture: PanGesture;
-  dragStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
+  containerStyle: AnimatedViewStyle;
+  /** For the child of that view that follows the finger. */
+  dragStyle: AnimatedViewStyle;
 }
 
 /** Drags a piece on the UI thread. It snaps into its own slot and returns from anywhere else. */
@@ -86,8 +91,10 @@ export function usePieceDrag({
       }
     });
 
-  const dragStyle = useAnimatedStyle<ViewStyle>(() => ({
+  const containerStyle = useAnimatedStyle<ViewStyle>(() => ({
     zIndex: scaleProgress.get() > 0 ? 1 : 0,
+  }));
+  const dragStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [
       { translateX: offset.get().x },
       { translateY: offset.get().y },
@@ -95,5 +102,5 @@ export function usePieceDrag({
     ],
   }));
 
-  return { gesture, dragStyle };
+  return { gesture, containerStyle, dragStyle };
 }
