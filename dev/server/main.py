@@ -120,7 +120,10 @@ def main() -> None:
     except DatabaseSetupError as error:
         raise SystemExit(str(error)) from None
     anyio.run(insert_development_data, database_url, dev_settings)
-    smtp_stand_in = start_smtp_stand_in(dev_settings.smtp_port, dev_settings.mail_directory)
+    try:
+        smtp_stand_in = start_smtp_stand_in(dev_settings.smtp_port, dev_settings.mail_directory)
+    except OSError as error:
+        raise SystemExit(f"Cannot start the SMTP stand-in on DEV_SMTP_PORT: {error}") from None
     origin = f"http://{dev_settings.host}:{dev_settings.api_port}"
     click.echo(f"Editor's site: {origin}/admin (login: {TEST_USERNAME} / {TEST_PASSWORD})")
     try:

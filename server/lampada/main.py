@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from functools import partial
@@ -58,4 +59,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     settings = Settings()
-    return create_app(settings, SmtpMailer(settings))
+    app = create_app(settings, SmtpMailer(settings))
+    # Otherwise every full collection scans all imported objects, which pauses the event loop.
+    gc.freeze()
+    return app

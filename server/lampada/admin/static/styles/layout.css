@@ -84,6 +84,7 @@
   gap: 8px 16px;
 }
 .page-header {
+  row-gap: 12px;
   margin-bottom: 4px;
 }
 .page-header .muted {
