@@ -4,9 +4,6 @@ import { buildNote } from './builders/confessionNote';
 import { createFakeServices } from './fakes/services';
 import { advanceTime, press } from './renderApp';
 
-// jest-expo's mock of randomUUID returns undefined.
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 export async function createServicesWithNotes(notes = [buildNote()]) {
   const services = await createFakeServices();
   for (const note of notes) {

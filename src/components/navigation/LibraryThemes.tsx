@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme: importing it bundles the whole library.
+import { DefaultTheme as PaperBaseTheme, PaperProvider } from 'react-native-paper';
 
 import { useTheme } from '@/context/ThemeProvider';
 
@@ -9,9 +10,8 @@ export function LibraryThemes({ children }: PropsWithChildren): ReactElement {
   const { colors, isNight } = useTheme();
 
   const paperTheme = useMemo(() => {
-    const baseTheme = isNight ? MD3DarkTheme : MD3LightTheme;
     const aliases = { error: colors.rubric, outlineVariant: colors.divider };
-    return { ...baseTheme, colors: { ...baseTheme.colors, ...colors, ...aliases } };
+    return { ...PaperBaseTheme, dark: isNight, colors: { ...PaperBaseTheme.colors, ...colors, ...aliases } };
   }, [colors, isNight]);
 
   const navigationTheme = useMemo(() => {

@@ -10,8 +10,6 @@ import { createReminderServices, deliverNotification, tapNotification } from '@t
 import { advanceTime, press, renderApp } from '@test/renderApp';
 import { setTimeZone } from '@test/timeZone';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const EVENING_ID = 'prayer-evening';
 
 async function renderWithReminders(url = '/') {
