@@ -4,7 +4,7 @@ import { press, setClock, setOnline } from './support/app';
 
 const SEVENTH_PRAYER_VERSE = 'paragraph-prayer-7.5';
 
-// Long enough for the reader to report and save its position.
+// A position must still hold after the reader has mounted the rest of the text and saved it.
 const SETTLE_DURATION_MS = 700;
 
 /** The test id of the paragraph that lies just below the top edge of the text. */
@@ -33,11 +33,8 @@ async function scrollToSeventhPrayer(page: Page) {
     await page.mouse.wheel(0, 500);
     await page.waitForTimeout(50);
   }
-  await expect(async () => {
-    await verse.evaluate((row) => row.scrollIntoView());
-    await page.waitForTimeout(SETTLE_DURATION_MS);
-    expect(await getFirstParagraph(page)).toBe(SEVENTH_PRAYER_VERSE);
-  }).toPass();
+  await verse.evaluate((row) => row.scrollIntoView());
+  await expectFirstParagraph(page, SEVENTH_PRAYER_VERSE);
 }
 
 async function pressUntilDisabled(page: Page, name: string) {
@@ -95,6 +92,15 @@ test('a search result opens with its paragraph first', async ({ page }) => {
   await press(page, /Seventh prayer/);
 
   await expectFirstParagraph(page, 'paragraph-prayer-7.5');
+});
+
+test('a link into a long section can be scrolled back to the previous prayer', async ({ page }) => {
+  await page.goto('/prayers/before-communion?prayer=prayer-11');
+  await expectFirstParagraph(page, 'paragraph-prayer-11.0');
+
+  await page.getByTestId('paragraph-prayer-10.0').evaluate((row) => row.scrollIntoView());
+
+  await expect(page.getByRole('button', { name: 'Bookmark Tenth prayer' })).toBeVisible();
 });
 
 test('the last prayer of a section can be bookmarked', async ({ page }) => {

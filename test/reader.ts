@@ -1,28 +1,44 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { advanceTime } from './renderApp';
 
-// The sizes that test/setup.ts gives to FlashList.
 const ROW_HEIGHT = 80;
-const VIEWPORT = { width: 390, height: 844 };
+const VIEWPORT = { width: 390, height: 750 };
 
-// Longer than the reader's minimumViewTime and FlashList's initial scroll.
-const SETTLE_DURATION_MS = 300;
-
-export async function scrollToParagraph(paragraphIndex) {
-  await advanceTime(SETTLE_DURATION_MS);
-  fireEvent.scroll(screen.getByTestId('prayer-text'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y: paragraphIndex * ROW_HEIGHT },
-      contentSize: { width: VIEWPORT.width, height: 100_000 },
-      layoutMeasurement: VIEWPORT,
-    },
+function reportLayout(element, y, height) {
+  fireEvent(element, 'layout', {
+    nativeEvent: { layout: { x: 0, y, width: VIEWPORT.width, height } },
   });
-  await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** Nothing is laid out in Jest, so this reports ROW_HEIGHT for each mounted paragraph. */
+export function layOutParagraphs() {
+  for (const blockId of ['earlier-paragraphs', 'later-paragraphs']) {
+    const block = screen.getByTestId(blockId);
+    const rows = within(block).queryAllByTestId(/^paragraph-/);
+    rows.forEach((row, index) => reportLayout(row, index * ROW_HEIGHT, ROW_HEIGHT));
+    reportLayout(block, 0, rows.length * ROW_HEIGHT);
+  }
 }
 
 export function listMountedParagraphIds() {
   return screen
     .getAllByTestId(/^paragraph-/)
     .map((row) => row.props.testID.replace('paragraph-', ''));
+}
+
+/** Scrolls a reader that opened at the top until `paragraphIndex` is the first on screen. */
+export async function scrollToParagraph(paragraphIndex) {
+  let reachedIndex;
+  do {
+    reachedIndex = Math.min(paragraphIndex, listMountedParagraphIds().length - 1);
+    layOutParagraphs();
+    fireEvent.scroll(screen.getByTestId('prayer-text'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: reachedIndex * ROW_HEIGHT },
+        layoutMeasurement: VIEWPORT,
+      },
+    });
+    await advanceTime();
+  } while (reachedIndex < paragraphIndex);
 }

@@ -13,12 +13,11 @@ test('acceptance 1: a fresh install in airplane mode shows the whole morning pra
 
   await press('Prayers', 'tab');
   await press(/^Morning/);
+  await scrollToParagraph(paragraphs.length - 1);
 
-  for (const [index, { id, text }] of paragraphs.entries()) {
-    if (!screen.queryByTestId(`paragraph-${id}`)) await scrollToParagraph(index);
-    expect(screen.getByTestId(`paragraph-${id}`)).toHaveTextContent(toPlainText(text), {
-      exact: false,
-    });
-  }
-  expect(screen.getByText(/venerable and God-bearing fathers/)).toBeOnTheScreen();
+  const rows = screen.getAllByTestId(/^paragraph-/);
+  expect(rows).toHaveLength(paragraphs.length);
+  paragraphs.forEach(({ text }, index) => {
+    expect(rows[index]).toHaveTextContent(toPlainText(text), { exact: false });
+  });
 });

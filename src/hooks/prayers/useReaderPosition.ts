@@ -8,33 +8,39 @@ import { useSavePosition } from './useReadingPositions';
 export interface ReaderPosition {
   /** The index of the first paragraph on screen. */
   paragraphIndex: number;
-  /** Records the visible range. The position is saved only once the user has moved. */
-  setVisibleRange: (firstIndex: number, lastIndex: number) => void;
+  setPosition: (paragraphIndex: number, isEndVisible: boolean) => void;
 }
 
-function getProgress(firstIndex: number, isEndVisible: boolean): ReadingPosition['progress'] {
+function getProgress(paragraphIndex: number, isEndVisible: boolean): ReadingPosition['progress'] {
   if (isEndVisible) return 'finished';
-  return firstIndex === 0 ? 'start' : 'reading';
+  return paragraphIndex === 0 ? 'start' : 'reading';
 }
 
+/** Saves the position when it changes, so that only opening a bookmark does not overwrite it. */
 export function useReaderPosition(plan: ReadingPlan): ReaderPosition {
   const { section, startIndex, positionSectionId } = plan;
   const [paragraphIndex, setParagraphIndex] = useState(startIndex);
-  const hasMoved = useRef(false);
+  const lastPosition = useRef<{ index: number; isEndVisible: boolean }>(null);
   const savePosition = useSavePosition();
 
-  function setVisibleRange(firstIndex: number, lastIndex: number): void {
-    setParagraphIndex(firstIndex);
-    hasMoved.current ||= firstIndex !== startIndex;
-    const paragraph = section.paragraphs[firstIndex];
-    if (!hasMoved.current || !paragraph || !positionSectionId) return;
+  function setPosition(index: number, isEndVisible: boolean): void {
+    const previous = lastPosition.current;
+    const isUnchanged = previous
+      ? index === previous.index && isEndVisible === previous.isEndVisible
+      : index === startIndex;
+    if (isUnchanged) return;
+    lastPosition.current = { index, isEndVisible };
+    setParagraphIndex(index);
+
+    const paragraph = section.paragraphs[index];
+    if (!paragraph || !positionSectionId) return;
     savePosition({
       sectionId: positionSectionId,
       paragraphId: paragraph.id,
       prayerNumber: paragraph.prayerNumber,
-      progress: getProgress(firstIndex, lastIndex === section.paragraphs.length - 1),
+      progress: getProgress(index, isEndVisible),
     });
   }
 
-  return { paragraphIndex, setVisibleRange };
+  return { paragraphIndex, setPosition };
 }

@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -14,6 +13,7 @@ import { useBookmarkedPrayerIds } from '@/hooks/prayers/useBookmarks';
 import type { Section } from '@/lib/prayers/sections';
 
 const NUMBER_WIDTH = 26;
+const HEIGHT_ABOVE_CURRENT_ROW = 120;
 
 interface ContentsSheetProps {
   isVisible: boolean;
@@ -32,8 +32,14 @@ export function ContentsSheet({
   onClose,
 }: ContentsSheetProps): ReactElement {
   const bookmarkedIds = useBookmarkedPrayerIds(section.id);
+  const scrollRef = useRef<ScrollView>(null);
 
-  function renderPrayer({ item: prayer, index }: ListRenderItemInfo<Prayer>): ReactElement {
+  function scrollToRow({ nativeEvent }: LayoutChangeEvent): void {
+    const y = Math.max(0, nativeEvent.layout.y - HEIGHT_ABOVE_CURRENT_ROW);
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
+  function renderPrayer(prayer: Prayer, index: number): ReactElement {
     const isCurrent = index === currentIndex;
     const isBookmarked = bookmarkedIds.includes(prayer.id);
     const labelParts = [
@@ -44,47 +50,45 @@ export function ContentsSheet({
     ];
 
     return (
-      <CardListItem
-        isFirst={index === 0}
-        isLast={index === section.prayers.length - 1}
-        dividerInset={spacing.card + NUMBER_WIDTH + spacing.md}
-      >
-        <ListRow
-          aria-label={labelParts.filter(Boolean).join(', ')}
-          title={prayer.title}
-          subtitle={prayer.subtitle}
-          isHighlighted={isCurrent}
-          leading={
-            <AppText
-              variant="itemTitle"
-              color="rubric"
-              maxScale={maxTextScales.tab}
-              style={styles.number}
-            >
-              {index + 1}
-            </AppText>
-          }
-          trailing={
-            <View style={styles.marks}>
-              {isBookmarked && <Icon name="bookmark" size={20} color="rubric" />}
-              {isCurrent && <Icon name="check" size={20} color="primary" />}
-            </View>
-          }
-          onPress={() => onSelect(prayer.id)}
-        />
-      </CardListItem>
+      <View key={prayer.id} onLayout={isCurrent ? scrollToRow : undefined}>
+        <CardListItem
+          isFirst={index === 0}
+          isLast={index === section.prayers.length - 1}
+          dividerInset={spacing.card + NUMBER_WIDTH + spacing.md}
+        >
+          <ListRow
+            aria-label={labelParts.filter(Boolean).join(', ')}
+            title={prayer.title}
+            subtitle={prayer.subtitle}
+            isHighlighted={isCurrent}
+            leading={
+              <AppText
+                variant="itemTitle"
+                color="rubric"
+                maxScale={maxTextScales.tab}
+                style={styles.number}
+              >
+                {index + 1}
+              </AppText>
+            }
+            trailing={
+              <View style={styles.marks}>
+                {isBookmarked && <Icon name="bookmark" size={20} color="rubric" />}
+                {isCurrent && <Icon name="check" size={20} color="primary" />}
+              </View>
+            }
+            onPress={() => onSelect(prayer.id)}
+          />
+        </CardListItem>
+      </View>
     );
   }
 
   return (
     <BottomSheet title="Contents" isVisible={isVisible} onClose={onClose} hasOwnScroll>
-      <FlashList
-        data={section.prayers}
-        renderItem={renderPrayer}
-        keyExtractor={(prayer) => prayer.id}
-        initialScrollIndex={currentIndex > 1 ? currentIndex - 1 : undefined}
-        contentContainerStyle={styles.content}
-      />
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        {section.prayers.map(renderPrayer)}
+      </ScrollView>
     </BottomSheet>
   );
 }

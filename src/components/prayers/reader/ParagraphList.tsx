@@ -1,23 +1,18 @@
-import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { OrnamentDivider } from '@/components/ui/OrnamentDivider';
 import { PillButton } from '@/components/ui/PillButton';
 import { spacing } from '@/constants/layout';
-import { useNamesForPrayers } from '@/hooks/commemoration/useNamesForPrayers';
+import { type TextWindowOptions, useTextWindow } from '@/hooks/prayers/useTextWindow';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { ReadingPlan } from '@/lib/prayers/readingPlan';
-import type { Paragraph } from '@/lib/prayers/sections';
+import type { CommemoratedNames } from '@/lib/prayers/segments';
 
 import { ParagraphRow } from './ParagraphRow';
-
-// A paragraph that shows only its bottom edge is not the position. The threshold must stay below
-// the height of the shortest row, or a remount at that row would report the next one.
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 2, minimumViewTime: 150 };
 
 // The top bar, the progress row and the shortest prayer together are at least this tall.
 const MIN_HEIGHT_ABOVE_FOOTER = 200;
@@ -57,45 +52,51 @@ function SectionEnd(): ReactElement {
   );
 }
 
-interface ParagraphListProps {
+interface ParagraphListProps extends Omit<TextWindowOptions, 'rowCount'> {
   plan: ReadingPlan;
-  /** Read on mount only. */
-  initialIndex: number;
-  onVisibleRangeChange: (firstIndex: number, lastIndex: number) => void;
+  names: CommemoratedNames;
 }
 
-export function ParagraphList({
-  plan,
-  initialIndex,
-  onVisibleRangeChange,
-}: ParagraphListProps): ReactElement {
-  const names = useNamesForPrayers();
-  // Scrolling to index 0 would hide the notice above it.
-  const [initialScrollIndex] = useState(initialIndex > 0 ? initialIndex : undefined);
+export function ParagraphList({ plan, names, ...windowOptions }: ParagraphListProps): ReactElement {
+  const { paragraphs } = plan.section;
+  const scrollRef = useRef<ScrollView>(null);
+  const textWindow = useTextWindow(scrollRef, { ...windowOptions, rowCount: paragraphs.length });
+  const { startIndex, anchorIndex, endIndex } = textWindow;
 
-  const renderParagraph = useCallback(
-    ({ item }: ListRenderItemInfo<Paragraph>) => <ParagraphRow paragraph={item} names={names} />,
-    [names],
-  );
-
-  function reportVisibleRange({ viewableItems }: { viewableItems: ViewToken<Paragraph>[] }): void {
-    const indexes = viewableItems.flatMap((token) => token.index ?? []);
-    if (indexes.length > 0) onVisibleRangeChange(Math.min(...indexes), Math.max(...indexes));
+  function renderRows(fromIndex: number, toIndex: number): ReactElement[] {
+    return paragraphs.slice(fromIndex, toIndex).map((paragraph, offset) => (
+      <View
+        key={paragraph.id}
+        testID={`paragraph-${paragraph.id}`}
+        onLayout={(event) => textWindow.onRowLayout(fromIndex + offset, event)}
+      >
+        {fromIndex + offset === 0 && <SeasonNotice plan={plan} />}
+        <ParagraphRow paragraph={paragraph} names={names} />
+      </View>
+    ));
   }
 
   return (
-    <FlashList
+    <ScrollView
+      ref={scrollRef}
       testID="prayer-text"
-      data={plan.section.paragraphs}
-      renderItem={renderParagraph}
-      keyExtractor={(paragraph) => paragraph.id}
-      getItemType={(paragraph) => paragraph.kind}
-      initialScrollIndex={initialScrollIndex}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={reportVisibleRange}
-      ListHeaderComponent={<SeasonNotice plan={plan} />}
-      ListFooterComponent={SectionEnd}
-    />
+      // Holds the later block still while the earlier one is filled.
+      maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
+      // The indicator would measure only the mounted text; the progress bar replaces it.
+      showsVerticalScrollIndicator={false}
+      // Lets a keyboard scroll the text.
+      tabIndex={0}
+      scrollEventThrottle={16}
+      onScroll={textWindow.onScroll}
+    >
+      <View testID="earlier-paragraphs" onLayout={textWindow.onEarlierBlockLayout}>
+        {renderRows(startIndex, anchorIndex)}
+      </View>
+      <View testID="later-paragraphs" onLayout={textWindow.onLaterBlockLayout}>
+        {renderRows(anchorIndex, endIndex)}
+      </View>
+      {endIndex === paragraphs.length && <SectionEnd />}
+    </ScrollView>
   );
 }
 

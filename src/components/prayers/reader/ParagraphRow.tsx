@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -71,13 +71,13 @@ function ParagraphContent({ paragraph, names }: ParagraphRowProps): ReactElement
   }
 }
 
-export function ParagraphRow(props: ParagraphRowProps): ReactElement {
+export const ParagraphRow = memo(function ParagraphRow(props: ParagraphRowProps): ReactElement {
   return (
-    <View testID={`paragraph-${props.paragraph.id}`} style={styles.row}>
+    <View style={styles.row}>
       <ParagraphContent {...props} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.xl, paddingVertical: 6 },

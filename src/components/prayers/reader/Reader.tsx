@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeProvider';
+import { useNamesForPrayers } from '@/hooks/commemoration/useNamesForPrayers';
 import { useSectionRecording } from '@/hooks/listen/useSectionRecording';
 import { useReaderPosition } from '@/hooks/prayers/useReaderPosition';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -22,8 +23,9 @@ export function Reader({ plan }: { plan: ReadingPlan }): ReactElement {
   const { section } = plan;
   const { fontScale } = useTheme();
   const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const names = useNamesForPrayers();
   const recording = useSectionRecording(section.id);
-  const { paragraphIndex, setVisibleRange } = useReaderPosition(plan);
+  const { paragraphIndex, setPosition } = useReaderPosition(plan);
   const [jumpCount, setJumpCount] = useState(0);
   const [openSheet, setOpenSheet] = useState<'contents' | 'text' | null>(null);
   useScreenAwake();
@@ -31,7 +33,14 @@ export function Reader({ plan }: { plan: ReadingPlan }): ReactElement {
   const paragraph = section.paragraphs[paragraphIndex];
   const prayerNumber = paragraph?.prayerNumber ?? 1;
   // A pixel offset is invalid once the text reflows, so the list remounts at the current paragraph.
-  const listKey = [fontScale, systemFontScale, width, jumpCount].join();
+  const listKey = [
+    fontScale,
+    systemFontScale,
+    width,
+    names.living,
+    names.departed,
+    jumpCount,
+  ].join();
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -39,7 +48,7 @@ export function Reader({ plan }: { plan: ReadingPlan }): ReactElement {
 
   function jumpToPrayer(prayerId: string): void {
     const titleIndex = findParagraphIndex(section, prayerId);
-    setVisibleRange(titleIndex, titleIndex);
+    setPosition(titleIndex, false);
     setJumpCount(jumpCount + 1);
     closeSheet();
   }
@@ -58,8 +67,9 @@ export function Reader({ plan }: { plan: ReadingPlan }): ReactElement {
         <ParagraphList
           key={listKey}
           plan={plan}
+          names={names}
           initialIndex={paragraphIndex}
-          onVisibleRangeChange={setVisibleRange}
+          onPositionChange={setPosition}
         />
         <ReaderToolbar
           onOpenContents={() => setOpenSheet('contents')}

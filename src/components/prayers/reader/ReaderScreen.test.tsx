@@ -1,8 +1,10 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { buildSection, findParagraphIndex } from '@/lib/prayers/sections';
-import { listMountedParagraphIds, scrollToParagraph } from '@test/reader';
+import { createServicesWithNames } from '@test/builders/commemoration';
+import { createFakeServices } from '@test/fakes/services';
+import { layOutParagraphs, listMountedParagraphIds, scrollToParagraph } from '@test/reader';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 
 jest.mock('expo-keep-awake', () => ({
@@ -40,7 +42,7 @@ describe('position', () => {
 
     await restartApp({ services, url: '/prayers/morning', now: '2027-02-01T07:30:00' });
 
-    expect(screen.getByRole('heading', { name: 'Seventh prayer' })).toBeOnTheScreen();
+    expect(listMountedParagraphIds()[0]).toBe('prayer-7.0');
   });
 
   test('is kept when the text size changes', async () => {
@@ -50,7 +52,7 @@ describe('position', () => {
     await press('Larger text');
     await press('Close');
 
-    expect(screen.getByRole('heading', { name: 'Seventh prayer' })).toBeOnTheScreen();
+    expect(listMountedParagraphIds()[0]).toBe('prayer-7.0');
   });
 
   test('is kept past midnight', async () => {
@@ -82,7 +84,6 @@ describe('position', () => {
     const services = await openAtSeventhPrayer();
 
     await restartApp({ services, url: '/prayers/morning?prayer=creed', now: MONDAY_MORNING });
-    await advanceTime(1000);
     await restartApp({ services, url: '/prayers/morning', now: MONDAY_MORNING });
 
     expect(screen.getByText(SEVENTH_PRAYER_PROGRESS)).toBeOnTheScreen();
@@ -92,14 +93,14 @@ describe('position', () => {
     const services = await openAtSeventhPrayer();
     await restartApp({ services, now: MONDAY_MORNING });
 
-    await press(/^Continue.*15 of 26/);
+    await press('Continue');
 
-    expect(screen.getByRole('heading', { name: 'Seventh prayer' })).toBeOnTheScreen();
+    expect(listMountedParagraphIds()[0]).toBe('prayer-7.0');
   });
 
   test('Home says "Read today" once the end was on screen', async () => {
     await openAtSeventhPrayer();
-    await scrollToParagraph(morning.paragraphs.length - 3);
+    await scrollToParagraph(morning.paragraphs.length - 1);
 
     await press('Finish');
 
@@ -113,13 +114,21 @@ test('the contents sheet jumps to a prayer', async () => {
   await press('Contents');
   await press(/^The Creed/);
 
-  expect(screen.getByText(/I believe in one God/)).toBeOnTheScreen();
+  expect(listMountedParagraphIds()[0]).toBe('creed.0');
 });
 
 test('mounts only the first screens of the longest section', async () => {
   await renderApp({ url: '/prayers/before-communion', now: MONDAY_MORNING });
 
   expect(listMountedParagraphIds().length).toBeLessThan(30);
+});
+
+test('mounts the earlier text after the text that a link opens', async () => {
+  await renderApp({ url: '/prayers/evening?prayer=before-sleep', now: MONDAY_MORNING });
+
+  layOutParagraphs();
+
+  expect(listMountedParagraphIds()[0]).toBe('opening.0');
 });
 
 test('holds a wake lock while the reader is open', async () => {
@@ -144,6 +153,33 @@ test('shows "(names)" while the commemoration list is empty', async () => {
   await renderApp({ url: '/prayers/morning?prayer=for-the-living', now: MONDAY_MORNING });
 
   expect(screen.getByTestId('paragraph-for-the-living.1')).toHaveTextContent(/\(names\)/);
+});
+
+test.each([
+  ['for-the-living', 'Anna', 'Peter'],
+  ['commemoration-of-the-living', 'Anna', 'Peter'],
+  ['for-the-departed', 'Peter', 'Anna'],
+  ['commemoration-of-the-departed', 'Peter', 'Anna'],
+])('%s names %s and not %s', async (prayerId, expectedName, otherName) => {
+  const services = await createServicesWithNames([
+    { list: 'living', name: 'Anna' },
+    { list: 'departed', name: 'Peter' },
+  ]);
+
+  await renderApp({ services, url: `/prayers/morning?prayer=${prayerId}`, now: MONDAY_MORNING });
+
+  const rows = screen.getAllByTestId(new RegExp(`^paragraph-${prayerId}\\.`));
+  expect(rows.some((row) => within(row).queryByText(expectedName))).toBe(true);
+  expect(rows.some((row) => within(row).queryByText(otherName))).toBe(false);
+});
+
+test('the prayers open when the saved positions cannot be read', async () => {
+  const services = await createFakeServices();
+  await services.database.runAsync('DROP TABLE reading_positions', []);
+
+  await renderApp({ services, url: '/prayers/morning', now: MONDAY_MORNING });
+
+  expect(screen.getByRole('heading', { name: 'Opening prayers' })).toBeOnTheScreen();
 });
 
 describe('during Bright Week', () => {
