@@ -10,8 +10,8 @@ import { useTheme } from '@/context/ThemeProvider';
 import { type CellGrid, describeSlot, getCellOrigin } from '@/lib/puzzle/geometry';
 import { FRAME_PADDING } from '@/lib/puzzle/layout';
 
-// 75% as a hexadecimal colour suffix: the picture shows through, paler than the placed pieces.
-const GUIDE_COVER_OPACITY = 'BF';
+// 65% as a hexadecimal colour suffix: the picture shows through, paler than the placed pieces.
+const GUIDE_COVER_OPACITY = 'A6';
 
 interface BoardProps {
   source: number | string;

@@ -18,6 +18,8 @@ import { PlayArea } from './PlayArea';
 const SURROUNDING_HEIGHT = 250;
 // On a short screen the hint and the buttons scroll out of view before the board shrinks further.
 const MIN_PLAY_AREA_HEIGHT = 380;
+// On a narrower screen, an icon would wrap the label of its button.
+const MIN_WIDTH_FOR_ICONS = 375;
 
 interface GameInProgressProps extends PropsWithChildren {
   source: number | string;
@@ -35,6 +37,8 @@ export function GameInProgress({
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [isGuideVisible, setIsGuideVisible] = useState(false);
+  const guideIcon = isGuideVisible ? 'eye-off-outline' : 'eye-outline';
+  const hasButtonIcons = width >= MIN_WIDTH_FOR_ICONS;
   const layout = computeLayout(
     gridSize,
     Math.min(width, MAX_CONTENT_WIDTH) - insets.left - insets.right - 2 * spacing.lg,
@@ -66,11 +70,16 @@ export function GameInProgress({
             <AdaptiveRow>
               <PillButton
                 variant={isGuideVisible ? 'tonal' : 'outline'}
-                icon={isGuideVisible ? 'eye-off-outline' : 'eye-outline'}
+                icon={hasButtonIcons ? guideIcon : undefined}
                 label={isGuideVisible ? 'Hide picture' : 'Show picture'}
                 onPress={() => setIsGuideVisible(!isGuideVisible)}
               />
-              <PillButton variant="outline" icon="pause" label="Pause" onPress={pause} />
+              <PillButton
+                variant="outline"
+                icon={hasButtonIcons ? 'pause' : undefined}
+                label="Pause"
+                onPress={pause}
+              />
             </AdaptiveRow>
           </View>
         </>

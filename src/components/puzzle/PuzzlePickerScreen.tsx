@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { AppText } from '@/components/ui/AppText';
@@ -17,8 +18,19 @@ import { GRID_SIZES, type GridSize } from '@/lib/puzzle/game';
 import { GridSizeOption } from './GridSizeOption';
 import { PicturePicker } from './PicturePicker';
 
+// The preview takes the height that the other controls leave, so that the sizes stay in view.
+const CONTROLS_HEIGHT = 500;
+const MIN_PREVIEW_HEIGHT = 140;
+const MAX_PREVIEW_HEIGHT = 320;
+
 export function PuzzlePickerScreen(): ReactElement {
   const router = useRouter();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const previewHeight = Math.min(
+    MAX_PREVIEW_HEIGHT,
+    height - insets.top - insets.bottom - CONTROLS_HEIGHT,
+  );
   const pictures = usePuzzlePictures();
   const [selectedId, setSelectedId] = useState<string>();
   const [selectedSize, setSelectedSize] = useState<GridSize>(GRID_SIZES[0]);
@@ -41,12 +53,14 @@ export function PuzzlePickerScreen(): ReactElement {
           </AppText>
           <AppText color="onSurfaceVariant">Choose a picture and a size.</AppText>
         </View>
-        <Picture
-          source={picture.source}
-          alt={picture.title}
-          contentPosition="top"
-          style={styles.preview}
-        />
+        {previewHeight >= MIN_PREVIEW_HEIGHT && (
+          <Picture
+            source={picture.source}
+            alt={picture.title}
+            contentPosition="top"
+            style={[styles.preview, { height: previewHeight }]}
+          />
+        )}
         <PicturePicker pictures={pictures} selectedId={picture.id} onSelect={setSelectedId} />
         <SectionLabel title="Size" />
         <View role="radiogroup" aria-label="Size">
@@ -72,5 +86,5 @@ export function PuzzlePickerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   titles: { gap: 2, paddingHorizontal: spacing.xs },
-  preview: { aspectRatio: 5 / 4, borderRadius: radii.card },
+  preview: { borderRadius: radii.card },
 });
