@@ -23,11 +23,11 @@ const KONTAKION_1 = kontakion(1, CHAMPION_LEADER);
 
 const IKOS_1 = ikos(
   1,
-  'A leader of the angels was sent from heaven to say to the Theotokos, Rejoice; and seeing Thee take flesh, O Lord, at his bodiless voice, he was struck with awe, and stood calling to her such words as these:',
+  'A leader of the angels was sent from heaven to say to the Theotokos, Rejoice; and when he saw Thee, O Lord, taking flesh at the sound of his bodiless voice, he was struck with awe, and stood calling to her such words as these:',
   [
     'thou through whom joy shall dawn',
     'thou through whom the curse shall vanish',
-    'calling back of fallen Adam',
+    'restoration of fallen Adam',
     'deliverance of Eve from her tears',
     'height too steep for the thoughts of men to climb',
     'depth too deep even for the eyes of angels',
@@ -45,11 +45,11 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   IKOS_1,
   kontakion(
     2,
-    'The holy one, seeing herself to be in purity, saith boldly to Gabriel: Thy marvellous word is hard for my soul to receive; for how speakest thou of a birth from a conception without seed, calling out: Alleluia?',
+    'The holy Virgin, knowing her own purity, saith boldly to Gabriel: Thy marvellous word is hard for my soul to receive. How canst thou speak of a birth from a conception without seed? Yet thou callest out: Alleluia.',
   ),
   ikos(
     2,
-    'Seeking to understand what passeth understanding, the Virgin cried to him who served: Tell me, how can a Son be born of a pure womb? And he spoke to her with fear, yet calling out thus:',
+    'Seeking to understand what passeth understanding, the Virgin cried to the ministering angel: Tell me, how can a Son be born of a pure womb? And he spoke to her with fear, yet calling out thus:',
     [
       'keeper of the secret of the unutterable counsel',
       'faith in things that ask for silence',
@@ -71,10 +71,10 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   ),
   ikos(
     3,
-    'With God received within her womb, the Virgin hastened to Elizabeth, whose babe at once knew her greeting and rejoiced; and with leaps as though with songs he cried to the Theotokos:',
+    'Having received God within her womb, the Virgin hastened to Elizabeth, whose babe at once knew her greeting and rejoiced; and with leaps as though with songs he cried to the Theotokos:',
     [
       'branch of the Shoot that never fadeth',
-      'estate that yieldest the immortal Fruit',
+      'thou who hast the immortal Fruit for thine own',
       'thou who tendest the Husbandman, the Lover of mankind',
       'thou who didst bear the Planter of our life',
       'field that growest a rich harvest of compassions',
@@ -89,11 +89,11 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   ),
   kontakion(
     4,
-    'With a storm of doubting thoughts within him, the chaste Joseph was troubled, for he saw thee unwedded, and supposed a stolen union, O blameless one; but when he learned that thy conceiving was of the Holy Spirit, he said: Alleluia.',
+    'With a storm of doubting thoughts within him, the chaste Joseph was troubled, for he saw thee unwedded, and suspected a secret union, O blameless one; but when he learned that thy conceiving was of the Holy Spirit, he said: Alleluia.',
   ),
   ikos(
     4,
-    'The shepherds heard the angels singing of the coming of Christ in the flesh; and running as to a Shepherd, they see Him as a Lamb without blemish, pastured in the womb of Mary; and singing of her they said:',
+    'The shepherds heard the angels singing of the coming of Christ in the flesh; and running as to a Shepherd, they saw Him as a Lamb without blemish, pastured in the womb of Mary; and singing of her they said:',
     [
       'Mother of the Lamb and the Shepherd',
       'fold of the spiritual sheep',
@@ -124,31 +124,31 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
       'thou who castest the inhuman tyrant from his rule',
       'thou who didst show us Christ the Lord, the Lover of mankind',
       'thou who deliverest us from barbarous worship',
-      'thou who drawest us out of the works of the mire',
+      'thou who drawest us out of the mire of our deeds',
       'thou who didst put out the worship of fire',
-      'thou who turnest away the flame of the passions',
+      'thou who freest us from the flame of the passions',
       'guide of the faithful in chastity',
       'gladness of all generations',
     ],
   ),
   kontakion(
     6,
-    'Having become heralds who bore God, the Magi returned to Babylon, fulfilling Thy prophecy; and proclaiming Thee to all as the Christ, they left Herod as a foolish talker, who knew not how to sing: Alleluia.',
+    'Having become God-bearing heralds, the Magi returned to Babylon, fulfilling Thy prophecy; and proclaiming Thee to all as the Christ, they left Herod behind as a babbler who knew not how to sing: Alleluia.',
   ),
   ikos(
     6,
     'Making the light of truth to shine in Egypt, Thou didst drive off the darkness of falsehood; for its idols, O Saviour, could not bear Thy strength, and fell; and those who were delivered from them cried to the Theotokos:',
     [
-      'setting upright of men',
+      'raising up of men',
       'casting down of demons',
       'thou who didst tread down the dominion of deceit',
       'thou who didst expose the fraud of idols',
-      'sea that didst drown the Pharaoh of the mind',
-      'rock that gavest drink to those who thirst for life',
+      'sea that didst drown the spiritual Pharaoh',
+      'rock that gavest drink to those who thirsted for life',
       'pillar of fire that guidest those in darkness',
       'shelter of the world, wider than the cloud',
       'food that takest the place of the manna',
-      'handmaid who servest holy sweetness',
+      'handmaid who bringest us holy sweetness',
       'land of promise',
       'thou from whom flow honey and milk',
     ],
@@ -159,14 +159,14 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   ),
   ikos(
     7,
-    'The Maker showed a new creation when He appeared to us who came from Him; for He sprang from a womb without seed, and kept it incorrupt as it had been, that seeing the wonder we might sing of her, crying:',
+    'The Maker showed a new creation when He appeared to us who were made by Him; for He sprang from a womb without seed, and kept it incorrupt as it had been, that seeing the wonder we might sing of her, crying:',
     [
       'flower of incorruption',
       'crown of self-restraint',
       'thou who flashest forth the image of the resurrection',
       'thou who showest forth the life of the angels',
       'tree of bright fruit, from which the faithful are fed',
-      'tree of kindly leafy shade, by which many are sheltered',
+      'tree of leafy and welcome shade, by which many are sheltered',
       'thou who carriest in thy womb the Deliverer of captives',
       'thou who didst bear the Guide of those who stray',
       'entreaty before the righteous Judge',
@@ -177,13 +177,13 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   ),
   kontakion(
     8,
-    'Having seen a strange birth, let us become strangers to the world, and carry our mind over to heaven; for to this end the high God appeared on earth as a lowly man, willing to draw to the height those who cry to Him: Alleluia.',
+    'Having seen a strange birth, let us become strangers to the world, and remove our mind to heaven; for to this end God, Who is on high, appeared on earth as a lowly man, desiring to draw to the heights those who cry to Him: Alleluia.',
   ),
   ikos(
     8,
-    'The Word Whom no bounds enclose was wholly among those below, and in no way left those above; for this was a divine stooping down, and no passing from place to place, and a birth from a Virgin who had received God, and who heareth these words:',
+    'The Word Whom no bounds enclose was wholly among those below, and in no way left those above; for this was no passing from place to place, but a divine condescension, and a birth from the Virgin who received God; and she heareth these words:',
     [
-      'room for the God Whom no room can hold',
+      'thou who didst contain God, Whom nothing can contain',
       'door of the honoured mystery',
       'tidings doubted by the faithless',
       'sure boast of the faithful',
@@ -199,11 +199,11 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   ),
   kontakion(
     9,
-    'The whole nature of the angels marvelled at the great work of Thy becoming man; for they saw Him Whom none can approach as God to be a Man Whom all may approach, dwelling together with us, and hearing from all: Alleluia.',
+    'The whole angelic creation marvelled at the great work of Thy becoming man; for Him Who as God is unapproachable they saw as a Man Whom all may approach, dwelling together with us, and hearing from all: Alleluia.',
   ),
   ikos(
     9,
-    'Orators of many words we see as voiceless as fish before thee, O Theotokos; for they are at a loss to say how thou remainest a Virgin and yet couldest give birth. But we, marvelling at the mystery, cry in faith:',
+    'We see eloquent orators become as voiceless as fish before thee, O Theotokos; for they are at a loss to say how thou remainest a Virgin and yet couldest give birth. But we, marvelling at the mystery, cry in faith:',
     [
       'vessel of the wisdom of God',
       'treasury of His providence',
@@ -221,7 +221,7 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   ),
   kontakion(
     10,
-    'Willing to save the world, He Who adorneth all things came to it by His own promise; and though as God He is the Shepherd, for our sake He appeared as a man like us; for having called like by like, as God He heareth: Alleluia.',
+    'Willing to save the world, He Who adorneth all things came to it by His own promise; and though as God He is the Shepherd, for our sake He appeared as a man like us; for by means of like He called like to Himself, and as God He heareth the cry: Alleluia.',
   ),
   ikos(
     10,
@@ -229,7 +229,7 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
     [
       'pillar of virginity',
       'door of salvation',
-      'beginner of our spiritual rebuilding',
+      'thou with whom our spiritual renewal beginneth',
       'giver of divine goodness',
       'for thou hast made new those conceived in shame',
       'for thou hast instructed those robbed of their mind',
@@ -243,7 +243,7 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
   ),
   kontakion(
     11,
-    'Every song is defeated that striveth to stretch as far as the multitude of Thy many compassions; for though we bring Thee songs as many as the sand, O holy King, we achieve nothing worthy of what Thou hast given us, who cry to Thee: Alleluia.',
+    'Every song falleth short that striveth to match the multitude of Thy many compassions; for though we bring Thee songs as many as the sand, O holy King, we achieve nothing worthy of what Thou hast given us, who cry to Thee: Alleluia.',
   ),
   ikos(
     11,
@@ -255,17 +255,17 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
       'thou who like thunder affrightest our enemies',
       'for thou makest a light of many splendours to dawn',
       'for thou pourest out a river of many streams',
-      'thou who paintest the living image of the font',
+      'thou who portrayest the baptismal font',
       'thou who takest away the stain of sin',
       'bath that washest the conscience',
-      'cup that drawest up joy',
+      'cup from which joy is drawn',
       'scent of the sweet fragrance of Christ',
       'life of mystical gladness',
     ],
   ),
   kontakion(
     12,
-    'Willing to grant grace for ancient debts, He Who releaseth all men from their debts came in His own person to those who had gone away from His grace; and having torn up the written bond, He heareth from all thus: Alleluia.',
+    'Desiring by His grace to cancel the ancient debts, He Who releaseth all men from their debts came in His own person to those who had gone away from His grace; and having torn up the written bond, He heareth from all this cry: Alleluia.',
   ),
   ikos(
     12,
@@ -279,7 +279,7 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
       'honoured boast of reverent priests',
       'unshakable tower of the Church',
       'unbreakable wall of the Kingdom',
-      'thou through whom victories are raised up',
+      'thou through whom victories are won',
       'thou through whom enemies fall down',
       'healing of my body',
       'salvation of my soul',
@@ -290,7 +290,7 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
     title: 'Kontakion 13',
     blocks: [
       rubric('Read this kontakion three times.'),
-      'O Mother praised by all, who didst bear the Word, the Holiest of all the holy! Receive this present offering, and deliver all from every trial, and snatch from the torment to come those who cry for thy sake: Alleluia, alleluia, alleluia.',
+      'O Mother praised by all, who didst bear the Word, holier than all that is holy! Receive this present offering, and deliver all from every trial, and snatch from the torment to come those who cry in thine honour: Alleluia, alleluia, alleluia.',
     ],
   },
   { ...IKOS_1, id: 'ikos-1-repeated', subtitle: 'Read again' },
@@ -302,7 +302,7 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
     blocks: passage(
       'O most holy sovereign Lady Theotokos, thou art higher than all the angels and archangels, and more honoured than all creation. Thou art the helper of the wronged, the hope of the hopeless, the defender of the needy, the comfort of the grieving, the nourisher of the hungry, the clothing of the naked, the healing of the sick, the salvation of sinners, the help and defence of all Christians.',
       'O all-merciful Lady, sovereign Virgin Theotokos, in thy mercy save and have mercy on the most holy Orthodox patriarchs, the most reverend metropolitans, archbishops and bishops, and the whole priestly and monastic order; and protect all Orthodox Christians with thy precious robe. And entreat Christ our God, O Lady, Who took flesh of thee without seed, to gird us with His power from above against our enemies, unseen and seen.',
-      'O all-merciful sovereign Lady Theotokos! Raise us from the depth of sin, and deliver us from famine and destruction, from earthquake and flood, from fire and the sword, from the invasion of foreign peoples and from civil war, from sudden death, from the attack of the enemy, from winds that bring corruption, from deadly plague, and from every evil.',
+      'O all-merciful sovereign Lady Theotokos! Raise us from the depth of sin, and deliver us from famine and destruction, from earthquake and flood, from fire and the sword, from the invasion of foreign peoples and from civil war, from sudden death, from the attack of the enemy, from pestilent winds, from deadly plague, and from every evil.',
       'Give peace and health, O Lady, to thy servants, all Orthodox Christians, and enlighten their mind and the eyes of their heart unto salvation; and count us, thy sinful servants, worthy of the Kingdom of thy Son, Christ our God; for His might is blessed and glorified above all, with His Father Who is without beginning, and with His most holy and good and life-giving Spirit, now and ever, and unto the ages of ages. Amen.',
     ),
   },
@@ -311,7 +311,7 @@ export const AKATHIST_THEOTOKOS: readonly Prayer[] = [
     title: 'Second prayer',
     subtitle: 'To the Most Holy Theotokos',
     blocks: passage(
-      'O most holy Virgin, Mother of the Lord, Queen of heaven and earth! Heed the sighing of our soul in its great pain; look down from thy holy height on us, who with faith and love bow before thy most pure image. For lo, sinking in sins and storm-tossed by sorrows, we gaze on thine image and bring thee our lowly supplications, as to one living and present with us. For we have no other help, no other advocate, no comfort but thee, O Mother of all who sorrow and are burdened.',
+      'O most holy Virgin, Mother of the Lord, Queen of heaven and earth! Heed the sighing of our soul in its great pain; look down from thy holy height on us, who with faith and love bow before thy most pure icon. For lo, sinking in sins and storm-tossed by sorrows, we gaze on thine icon and bring our lowly supplications to thee, as to one living and present with us. For we have no other help, no other advocate, no comfort but thee, O Mother of all who sorrow and are burdened.',
       'Help us who are weak; soothe our sorrow; guide us who stray into the right way; heal and save those who are without hope. Grant us to pass the remaining time of our life in peace and calm; give us a Christian end; and at the dread judgement of thy Son appear as our merciful defender, that we may always sing of thee, magnify thee and glorify thee as the good defender of the Christian people, with all who have been pleasing to God. Amen.',
     ),
   },

@@ -16,9 +16,11 @@ export const DEPARTED: readonly Prayer[] = [
   {
     id: 'opening',
     title: 'Opening prayers',
-    subtitle: 'The litia, as a lay person reads it at home or at the grave',
+    subtitle: 'The litia, a short memorial service to read at home or at the grave',
     blocks: [
-      rubric('For a woman, say “handmaid”, “she” and “her”; for several, “servants” and “they”.'),
+      rubric(
+        'These prayers are worded for one man. For a woman, say “handmaid”, “she” and “her”; for several people, “servants”, “souls”, “they”, “them” and “their”.',
+      ),
       THROUGH_THE_PRAYERS,
       GLORY_AND_INVOCATION,
       ...TRISAGION_TO_LORDS_PRAYER,
@@ -34,8 +36,8 @@ export const DEPARTED: readonly Prayer[] = [
       ...passage(
         'He who liveth in the help of the Most High shall lodge in the shelter of the God of heaven. He shall say to the Lord: Thou art my defender and my refuge, my God, and in Him I trust. For He will deliver thee from the net of the hunter, and from the word that bringeth turmoil. With His shoulders He will overshadow thee, and beneath His wings thou shalt hope; His truth will surround thee as armour.',
         'Thou shalt not fear the terror of the night, nor the arrow that flieth by day, nor the thing that passeth in the darkness, nor mischance, nor the demon of noon. A thousand shall fall at thy side, and ten thousand at thy right hand, but to thee it shall not draw near; thou shalt only look with thine eyes, and see the recompense of sinners.',
-        'For Thou, O Lord, art my hope. Thou hast made the Most High thy refuge; no evil shall come to thee, and no wound draw near thy body. For He will charge His angels concerning thee, to guard thee in all thy ways. In their hands they shall lift thee, lest thou strike thy foot against a stone. On the asp and the basilisk thou shalt step, and shalt tread down the lion and the dragon.',
-        'Because he hath trusted in Me, I will deliver him; I will shelter him, because he hath known My name. He shall call to Me, and I will hear him; I am with him in sorrow; I will draw him out, and will glorify him. With length of days will I fill him, and will show him My salvation.',
+        'For Thou, O Lord, art my hope. The Most High hast thou made thy refuge; no evil shall come to thee, and no wound draw near thy body. For He will charge His angels concerning thee, to guard thee in all thy ways. In their hands they shall lift thee, lest thou strike thy foot against a stone. On the asp and the basilisk thou shalt step, and shalt tread down the lion and the dragon.',
+        'Because he hath trusted in Me, I will deliver him; I will shelter him, because he hath known My name. He shall call to Me, and I will hear him; I am with him in sorrow; I will rescue him, and will glorify him. With length of days will I fill him, and will show him My salvation.',
       ),
       GLORY_BOTH_NOW,
       refrain('Alleluia, alleluia, alleluia, glory to Thee, O God. [Three times.]'),
@@ -63,7 +65,7 @@ export const DEPARTED: readonly Prayer[] = [
     blocks: [
       'With the saints give rest, O Christ, to the soul of Thy servant, where there is no pain, nor grief, nor sighing, but life without end.',
       subheading('Ikos'),
-      'Thou alone art immortal, Who didst create and form man; but we who are of earth were formed from the earth, and to that same earth we shall go, as Thou didst command Who didst form me, and say to me: Earth thou art, and to the earth thou shalt depart. Thither all we mortals shall go, making of our weeping at the grave this song: Alleluia, alleluia, alleluia.',
+      'Thou alone art immortal, Who didst create and form man; but we who are of earth were formed from the earth, and to that same earth we shall go, as Thou, my Maker, didst command, saying to me: Earth thou art, and to the earth thou shalt depart. Thither all we mortals shall go, making of our weeping at the grave this song: Alleluia, alleluia, alleluia.',
     ],
   },
   {
@@ -83,10 +85,13 @@ export const DEPARTED: readonly Prayer[] = [
   {
     id: 'for-any-departed',
     title: 'For anyone who has died',
-    blocks: passage(
-      'Remember, O Lord our God, Thy servant, our brother [(name)], who hath passed over in faith and in the hope of life eternal. And since Thou art good and the Lover of mankind, releasing sins and consuming unrighteousness, loose, remit and forgive all his sins, willing and unwilling. Deliver him from eternal torment and from the fire of Gehenna, and grant him to share and to delight in Thine eternal good things, prepared for those who love Thee.',
-      'For though he sinned, yet he did not depart from Thee, but believed without doubting in the Father, and the Son, and the Holy Spirit, in Thee, God glorified in Trinity; and even to his last breath he confessed, in the Orthodox faith, the Unity in Trinity and the Trinity in Unity.',
-      'Therefore be merciful to him, and count his faith in Thee in place of works, and in Thy compassion give him rest with Thy saints; for there is no man who shall live and not sin. Thou alone art without any sin, and Thy righteousness is righteousness for ever; and Thou alone art the God of mercies, of compassions and of love for mankind, and to Thee we send up glory, to the Father, and to the Son, and to the Holy Spirit, now and ever, and unto the ages of ages. Amen.',
-    ),
+    blocks: [
+      rubric('For a woman, say “handmaid”, “sister”, “she” and “her”.'),
+      ...passage(
+        'Remember, O Lord our God, Thy servant, our brother [(name)], who hath departed this life in faith and in the hope of life eternal. And since Thou art good and the Lover of mankind, Who remittest sins and blottest out unrighteousness, loose, remit and forgive all his sins, willing and unwilling. Deliver him from eternal torment and from the fire of Gehenna, and grant him to share and to delight in Thine eternal good things, prepared for those who love Thee.',
+        'For though he sinned, yet he did not depart from Thee, but believed without doubting in the Father, and the Son, and the Holy Spirit, in Thee, God glorified in Trinity; and even to his last breath he confessed, in the Orthodox faith, the Unity in Trinity and the Trinity in Unity.',
+        'Therefore be merciful to him, and count his faith in Thee in place of works, and in Thy compassion give him rest with Thy saints; for there is no man who shall live and not sin. Thou alone art without any sin, and Thy righteousness is righteousness for ever; and Thou alone art the God of mercies, of compassions and of love for mankind, and to Thee we send up glory, to the Father, and to the Son, and to the Holy Spirit, now and ever, and unto the ages of ages. Amen.',
+      ),
+    ],
   },
 ];

@@ -23,7 +23,7 @@ export const PASCHAL_HOURS: readonly Prayer[] = [
     title: 'Christ is risen',
     blocks: [
       rubric(
-        'All through Bright Week these Hours take the place of Compline, the Midnight Office, and the morning and evening prayers. A priest begins with “Blessed is our God”; at home, say:',
+        'In Bright Week, the week that begins with Pascha, these Hours take the place of the morning and evening prayers, and of Compline and the Midnight Office. A priest begins with “Blessed is our God”; at home, say:',
       ),
       THROUGH_THE_PRAYERS,
       PASCHAL_TROPARION_THRICE,
@@ -51,13 +51,15 @@ export const PASCHAL_HOURS: readonly Prayer[] = [
       LORD_HAVE_MERCY_40,
       GLORY_BOTH_NOW,
       MORE_HONOURABLE,
-      rubric('With a priest, ask: “In the name of the Lord, father, bless.” At home, go on:'),
+      rubric(
+        'If a priest is present, say “In the name of the Lord, father, bless”, and he says the next prayer. At home, say it yourself:',
+      ),
       THROUGH_THE_PRAYERS,
       PASCHAL_TROPARION_THRICE,
       GLORY_BOTH_NOW,
       LORD_HAVE_MERCY_3,
       'O Lord, bless.',
-      rubric('A priest gives the dismissal. At home, say:'),
+      rubric('If a priest is present, he gives the closing blessing. At home, say:'),
       DISMISSAL,
     ],
   },
