@@ -34,7 +34,7 @@ export const TRISAGION: Prayer = {
   id: 'trisagion',
   title: 'The Trisagion',
   blocks: [
-    'Holy God, Holy Mighty, Holy Immortal, have mercy on us. [Three times, each with the sign of the Cross and a bow.]',
+    'Holy God, Holy Mighty, Holy Immortal, have mercy on us. [Three times, each with the sign of the Cross and a bow from the waist.]',
     GLORY_BOTH_NOW,
   ],
 };

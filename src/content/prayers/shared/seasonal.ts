@@ -5,7 +5,7 @@ import { IT_IS_TRULY_MEET } from './theotokos';
 
 const HEAVENLY_KING: readonly FixedBlock[] = [
   subheading('Prayer to the Holy Spirit'),
-  'O Heavenly King, Comforter, Spirit of Truth, Who art everywhere present and fillest all things, Treasury of good things and Giver of life: come and dwell in us, and cleanse us of all impurity, and save our souls, O Good One.',
+  'O Heavenly King, Comforter, Spirit of Truth, Who art in every place and fillest all things, Treasury of good things and Giver of life: come and make Thy dwelling in us, and cleanse us from every stain, and save our souls, O Good One.',
 ];
 
 function createInvocation(ordinaryBlocks: readonly FixedBlock[]): SeasonalBlock {

@@ -4,10 +4,10 @@ export const MORE_HONOURABLE =
 export const IT_IS_TRULY_MEET = `It is truly meet to bless thee, O Theotokos, ever blessed and all-blameless, and the Mother of our God. ${MORE_HONOURABLE}`;
 
 export const CHAMPION_LEADER =
-  'To thee, our Captain in the battle, we thy servants, rescued from evils, inscribe songs of victory and of thanks, O Theotokos. And since thou hast a might that none can conquer, free us from troubles of every kind, that we may call to thee: Rejoice, O Bride unwedded.';
+  'To thee, our Captain in the battle, we thy servants, rescued from evils, dedicate songs of victory and of thanks, O Theotokos. And since thou hast a might that none can conquer, free us from troubles of every kind, that we may call to thee: Rejoice, O Bride unwedded.';
 
 export const ADVOCATE_OF_CHRISTIANS =
-  'O advocate of Christians who art never put to shame, O unwavering mediatress before the Creator, slight not the pleading voices of sinners, but in thy goodness come early to our help, as we call to thee in faith: Be swift to pray and earnest to entreat, O Theotokos, for thou ever pleadest for those who honour thee.';
+  'O advocate of Christians, who art never put to shame, O unwavering mediatress before the Creator, slight not the pleading voices of sinners, but in thy goodness come quickly to our help, as we call to thee in faith: Be swift to pray and earnest to entreat, O Theotokos, for thou ever pleadest for those who honour thee.';
 
 /** The tone 8 irmoi that the canons to the Theotokos and to the Guardian Angel share. */
 export const TONE_8_IRMOI = {

@@ -32,7 +32,7 @@ export const COMMUNION_CLOSING: readonly Prayer[] = [
         'Be in awe, O man, as thou seest the deifying Blood,',
         'For it is a fire that burneth up the unworthy.',
         'The divine Body both deifieth and feedeth me:',
-        'It deifieth the spirit, and strangely feedeth the mind.',
+        'It deifieth the spirit, and wondrously feedeth the mind.',
       ),
       subheading('Troparia'),
       'Thou hast delighted me with love, O Christ, and hast changed me by Thy divine longing. Now burn up my sins with immaterial fire, and count me worthy to have my fill of the delight that is in Thee, that with rejoicing I may magnify Thy two comings, O Good One.',
@@ -52,15 +52,17 @@ export const COMMUNION_CLOSING: readonly Prayer[] = [
         'Prepare in body and soul for several days. Abstain from marital relations, and from meat, milk and eggs; in a strict fast, from fish as well. Eat bread, vegetables and fruit in moderation. Keep your mind from amusements and small cares.',
       ),
       rubric(
-        'On those days go to church if you can, and read the morning and evening prayers in full, with at least one canon.',
+        'On those days go to church if you can, and read the morning and evening prayers in full, with at least one canon a day.',
       ),
       rubric(
-        'On the eve, attend the evening service. At home, add to your evening prayers the canons of Repentance, to the Theotokos and to the Guardian Angel. Read them one after another, or join them ode by ode: the irmos and troparia of the Canon of Repentance, then the troparia of the other two without their irmoi. When you join them, leave out the troparia that open those two canons, and the stichera after the canon to the Theotokos.',
+        'The evening before, go to the service in church. At home, add three canons to your evening prayers: the Canon of Repentance, the Canon to the Theotokos and the Canon to the Guardian Angel. Read them one after another, or join them ode by ode. To join them, read the whole ode from the Canon of Repentance, then the same ode from the other two without its first hymn, the irmos. Leave out the troparia that open those two canons, and the stichera that follow the Canon to the Theotokos.',
       ),
       rubric(
-        'Read also the canon for Holy Communion and, if you wish, the Akathist to Jesus. After midnight, eat and drink nothing. In the morning, read the morning prayers and this order, without the canon you have already read.',
+        'Read also the canon for Holy Communion, Odes 1 to 9 above, and, if you wish, the Akathist to Jesus from a printed prayer book. After midnight, eat and drink nothing. In the morning, read the morning prayers and these prayers before Communion, without the canon you have already read.',
       ),
-      rubric('Go to confession first, either that evening or in the morning before the Liturgy.'),
+      rubric(
+        'Go to confession before you receive, either the evening before or in the morning before the Liturgy.',
+      ),
     ],
   },
 ];

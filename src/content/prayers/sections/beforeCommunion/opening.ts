@@ -32,8 +32,8 @@ export const COMMUNION_OPENING: readonly Prayer[] = [
     id: 'psalm-22',
     title: 'Psalm 22',
     blocks: passage(
-      "The Lord tendeth me as a shepherd, and will let me lack nothing. In a place of green grass, there He hath settled me; by the water of rest He hath reared me. He hath turned my soul back, and hath guided me in the paths of righteousness for His name's sake. For though I should walk in the midst of the shadow of death, I will fear no evil, because Thou art with me; Thy rod and Thy staff, these have comforted me.",
-      'Thou hast made ready a table before me in the face of those who afflict me; Thou hast anointed my head with oil, and Thy cup that inebriateth me, how strong it is! And Thy mercy shall follow after me all the days of my life, and my dwelling shall be in the house of the Lord for length of days.',
+      "The Lord tendeth me as a shepherd, and will let me lack nothing. In a place of green grass, there He hath settled me; by the water of rest He hath nurtured me. He hath brought back my soul, and hath guided me in the paths of righteousness for His name's sake. For though I should walk in the midst of the shadow of death, I will fear no evil, because Thou art with me; Thy rod and Thy staff, these have comforted me.",
+      'Thou hast made ready a table before me in the face of those who afflict me; Thou hast anointed my head with oil, and Thy cup, from which I drink deep, how mighty it is! And Thy mercy shall follow after me all the days of my life, and my dwelling shall be in the house of the Lord for length of days.',
     ),
   },
   {
@@ -54,7 +54,9 @@ export const COMMUNION_OPENING: readonly Prayer[] = [
         'O Lord, I am Thy servant; I am Thy servant and the son of Thy handmaid; Thou hast torn my bonds apart. To Thee will I offer a sacrifice of praise, and on the name of the Lord will I call. I will pay my vows to the Lord before all His people, in the courts of the house of the Lord, in the midst of thee, O Jerusalem.',
       ),
       GLORY_BOTH_NOW,
-      refrain('Alleluia. [Three times, with three bows.]'),
+      refrain(
+        'Alleluia, alleluia, alleluia, glory to Thee, O God. [Three times, with three bows.]',
+      ),
     ],
   },
   {
@@ -64,11 +66,11 @@ export const COMMUNION_OPENING: readonly Prayer[] = [
     blocks: [
       'Pass over my iniquities, O Lord Who wast born of the Virgin, and cleanse my heart, making it a temple for Thy most pure Body and Blood; and thrust me not from Thy face, O Thou Whose great mercy is beyond reckoning.',
       GLORY,
-      'How shall I, the unworthy, dare to come to the communion of Thy holy things? For if I dare to draw near to Thee with the worthy, my tunic betrayeth me, since it is not fit for the supper, and I shall win condemnation for my soul with its many sins. Cleanse the stain of my soul, O Lord, and save me, for Thou art the Lover of mankind.',
+      'How shall I, the unworthy, dare to come to the communion of Thy holy things? For if I dare to draw near to Thee with the worthy, my tunic betrayeth me, since it is not fit for the supper, and I shall bring condemnation upon my soul with its many sins. Cleanse the stain of my soul, O Lord, and save me, for Thou art the Lover of mankind.',
       BOTH_NOW,
       'Great is the multitude of my offences, O Theotokos; to thee have I run, O pure one, in need of salvation. Visit my ailing soul, and entreat thy Son and our God to give me remission of the grievous things I have done, O thou who alone art blessed.',
       rubric('During Great Lent, add:'),
-      'While the glorious disciples were being enlightened at the washing during the supper, ungodly Judas, sick with the love of silver, was being darkened; and to lawless judges he handeth over Thee, the righteous Judge. See, O lover of possessions, him who for their sake took to the noose; flee the insatiable soul that dared such things against the Teacher. O Lord, Who art good to all, glory to Thee.',
+      'While the glorious disciples were being enlightened at the washing of feet during the supper, ungodly Judas, sick with the love of silver, was being darkened; and to lawless judges he handeth over Thee, the righteous Judge. See, O lover of possessions, him who for their sake hanged himself; flee the insatiable soul that dared such things against the Teacher. O Lord, Who art good to all, glory to Thee.',
     ],
   },
   PSALM_50,
