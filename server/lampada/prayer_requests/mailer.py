@@ -1,9 +1,12 @@
+import logging
 from email.message import EmailMessage
 from typing import Protocol
 
 import aiosmtplib
 
 from lampada.config import Settings
+
+logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 30
 MESSAGE_REFUSALS = (
@@ -15,7 +18,8 @@ MESSAGE_REFUSALS = (
 
 class DeliveryError(Exception):
     def __init__(self, reason: str, *, is_permanent: bool) -> None:
-        super().__init__(reason)
+        # The reason is stored, and PostgreSQL refuses NUL and the surrogates of a non-UTF-8 reply.
+        super().__init__(reason.replace("\x00", "?").encode(errors="replace").decode())
         self.is_permanent = is_permanent
 
 
@@ -32,7 +36,7 @@ class SmtpMailer:
         settings = self._settings
         password = settings.smtp_password
         try:
-            await aiosmtplib.send(
+            refusals_by_recipient, _ = await aiosmtplib.send(
                 message,
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
@@ -45,6 +49,9 @@ class SmtpMailer:
             )
         except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             raise convert_smtp_error(error) from error
+        # Another recipient has the mail, and a retry would send it there again.
+        for recipient, refusal in refusals_by_recipient.items():
+            logger.warning("MAIL_TO address %s was refused with code %d", recipient, refusal.code)
 
 
 def convert_smtp_error(error: Exception) -> DeliveryError:

@@ -6,7 +6,11 @@ from aiosmtpd.controller import Controller
 
 from lampada.prayer_requests.mailer import DeliveryError, SmtpMailer
 from lampada.prayer_requests.message import build_message
-from tests.builders import build_prayer_request
+from lampada.prayer_requests.models import PrayerRequest
+from lampada.prayer_requests.outbox import Outbox
+from tests.builders import build_prayer_request, insert_rows, list_rows
+
+UNKNOWN_RECIPIENT = "unknown@example.org"
 
 
 class ScriptedHandler:
@@ -16,6 +20,8 @@ class ScriptedHandler:
         self.envelopes = []
 
     async def handle_RCPT(self, server, session, envelope, address, options):
+        if address == UNKNOWN_RECIPIENT:
+            return "550 No such mailbox"
         envelope.rcpt_tos.append(address)
         return self.recipient_reply
 
@@ -119,3 +125,23 @@ async def test_only_a_5xx_reply_is_permanent(
         await send_mail(smtp_security="none")
 
     assert raised.value.is_permanent is is_permanent
+
+
+async def test_logs_a_refused_recipient_when_another_accepts(start_smtp_server, send_mail, caplog):
+    start_smtp_server()
+
+    await send_mail(smtp_security="none", mail_to=f"requests@example.org, {UNKNOWN_RECIPIENT}")
+
+    assert f"{UNKNOWN_RECIPIENT} was refused with code 550" in caplog.text
+
+
+async def test_records_a_refusal_that_is_not_utf8(
+    start_smtp_server, unused_port, app, database, settings
+):
+    start_smtp_server(data_reply="550 Нет".encode("cp1251"))
+    settings.smtp_port, settings.smtp_security = unused_port, "none"
+    await insert_rows(database, build_prayer_request())
+
+    await Outbox(app.state.session_factory, SmtpMailer(settings), settings).deliver_due_requests()
+
+    assert (await list_rows(database, PrayerRequest))[0].last_error == "550 ???"
