@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import IO
 
 import pillow_heif
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from lampada.media.errors import RejectedFileError
 from lampada.media.models import MediaFile
@@ -15,6 +15,16 @@ MAX_MEGAPIXELS = 120
 FULL_SIZE_EDGE_PIXELS = 2000
 THUMBNAIL_EDGE_PIXELS = 640
 JPEG_QUALITY = 85
+
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # What Pillow and libheif raise for damaged data.
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
@@ -60,11 +70,18 @@ def decode_image(source: IO[bytes]) -> Image.Image:
     elif image.mode in ("1", "P") or "transparency" in image.info:
         image = image.convert("RGBA")
     image.thumbnail((FULL_SIZE_EDGE_PIXELS, FULL_SIZE_EDGE_PIXELS), Image.Resampling.LANCZOS)
-    image = ImageOps.exif_transpose(image)
+    image = apply_exif_orientation(image)
     if image.has_transparency_data:
         background = Image.new("RGBA", image.size, "white")
         image = Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
     return convert_to_srgb(image, icc_profile)
+
+
+def apply_exif_orientation(image: Image.Image) -> Image.Image:
+    """ImageOps.exif_transpose also re-encodes all EXIF tags, and raises on a malformed one."""
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:

@@ -1,7 +1,7 @@
 import io
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from lampada.media.errors import RejectedFileError
 from lampada.media.images import convert_image
@@ -30,6 +30,27 @@ def test_rotates_by_exif_orientation(convert_and_open, image_format):
     content = build_image(image_format, size=(128, 64), exif=build_phone_exif())
 
     assert convert_and_open(content).size == (64, 128)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_applies_each_orientation_as_pillow_does(convert_and_open, orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    source = Image.new("RGB", (64, 32), "white")
+    source.paste("black", (0, 0, 16, 16))
+    content = io.BytesIO()
+    source.save(content, "PNG", exif=exif)
+
+    image = convert_and_open(content.getvalue())
+
+    assert image.tobytes() == ImageOps.exif_transpose(Image.open(content)).tobytes()
+
+
+def test_rotates_a_photo_with_a_malformed_exif_tag(convert_and_open):
+    # Gives the text of Make (0x010f) to XResolution (0x011a), which must hold a number.
+    exif = build_phone_exif().replace(b"\x01\x0f", b"\x01\x1a")
+
+    assert convert_and_open(build_image(size=(128, 64), exif=exif)).size == (64, 128)
 
 
 @pytest.mark.parametrize("name_attribute", ["name", "thumbnail_name"])
