@@ -36,6 +36,13 @@ async function followLink(page: Page, name: string | RegExp): Promise<void> {
   await page.waitForLoadState();
 }
 
+async function logIn(page: Page): Promise<void> {
+  await page.getByLabel('User name').fill('editor');
+  await page.getByLabel('Password').fill('lampada-dev-password');
+  await press(page, 'Log in');
+  await expect(page.getByRole('heading', { name: 'Still to fill in' })).toBeVisible();
+}
+
 async function saveForm(page: Page): Promise<void> {
   await press(page, 'Save');
   await expect(page.getByText('successfully')).toBeVisible();
@@ -69,10 +76,7 @@ test.afterAll(async () => {
 
 test.beforeEach(async ({ page }) => {
   await page.goto(`${SERVER_URL}/admin`);
-  await page.getByLabel('User name').fill('editor');
-  await page.getByLabel('Password').fill('lampada-dev-password');
-  await press(page, 'Log in');
-  await expect(page.getByRole('heading', { name: 'Still to fill in' })).toBeVisible();
+  await logIn(page);
 });
 
 test('an editor fills in an empty installation and prints a request sent from the app', async ({
@@ -178,9 +182,47 @@ test('the preview of an article shows an uploaded picture with its caption', asy
   await expect(preview).toContainText('The orchard');
 });
 
+test('text typed before the login ended is saved after logging in again', async ({
+  page,
+  context,
+}) => {
+  await page.goto(`${SERVER_URL}/admin/articles/edit?pk=miracles`);
+  await page.getByLabel('Text', { exact: true }).fill('The spring never freezes');
+  await context.clearCookies();
+
+  await press(page, 'Save');
+  const loginPage = context.waitForEvent('page');
+  await press(page, 'Log in again in a new tab', 'link');
+  await logIn(await loginPage);
+  await saveForm(page);
+
+  await expect(page.getByRole('link', { name: /Miracles and healings 4 words/ })).toBeVisible();
+});
+
+test('a form keeps its text while the server cannot be reached', async ({ page, context }) => {
+  await page.goto(`${SERVER_URL}/admin/donations/edit?pk=1`);
+  await page.getByLabel('Account holder').fill('Holy Trinity Skete');
+  await context.setOffline(true);
+
+  await press(page, 'Save');
+
+  await expect(page.getByText('the server cannot be reached')).toBeVisible();
+  await expect(page.getByLabel('Account holder')).toHaveValue('Holy Trinity Skete');
+});
+
+test('a double click on Save adds one item', async ({ page }) => {
+  await page.goto(`${SERVER_URL}/admin/albums/create`);
+  await page.getByLabel('Title').fill('Theophany');
+
+  await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
+
+  await expect(page.getByRole('link', { name: /^Theophany/ })).toHaveCount(1);
+});
+
 test('an item is deleted only after confirmation', async ({ page }) => {
   await page.goto(`${SERVER_URL}/admin/request-types/create`);
   await page.getByLabel('Name', { exact: true }).fill('Akathist');
+  await page.getByLabel('For how many days').fill('1');
   await saveForm(page);
   await page.waitForLoadState();
 

@@ -1,6 +1,7 @@
 from starlette.middleware.base import RequestResponseEndpoint
 from starlette.requests import Request
 from starlette.responses import PlainTextResponse, Response
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from lampada.errors import DATABASE_UNAVAILABLE_ERRORS, log_database_error
 
@@ -15,6 +16,21 @@ SECURITY_HEADERS = {
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
 }
+
+
+class HeadAsGetMiddleware:
+    """starlette-admin treats any method but GET as a submission, so HEAD would save an empty form.
+
+    The scope is copied, so uvicorn still sees HEAD and omits the body.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope.get("method") == "HEAD":
+            scope = {**scope, "method": "GET"}
+        await self._app(scope, receive, send)
 
 
 async def add_security_headers(request: Request, call_next: RequestResponseEndpoint) -> Response:

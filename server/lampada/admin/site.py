@@ -20,7 +20,12 @@ from lampada.admin.content.feasts import FeastView
 from lampada.admin.content.media import PuzzlePhotoView, TrackView, VideoView
 from lampada.admin.content.monastery import ContactsView, DonationView, MonasteryView
 from lampada.admin.content.request_types import RequestTypeView
-from lampada.admin.middleware import add_security_headers, limit_form_size, report_database_outage
+from lampada.admin.middleware import (
+    HeadAsGetMiddleware,
+    add_security_headers,
+    limit_form_size,
+    report_database_outage,
+)
 from lampada.admin.pages.inbox import InboxView
 from lampada.admin.pages.overview import OverviewView
 from lampada.admin.pages.previews import preview_article, preview_feast
@@ -36,6 +41,7 @@ PACKAGE_DIRECTORY = Path(__file__).parent
 
 def build_middlewares(settings: Settings) -> list[Middleware]:
     return [
+        Middleware(HeadAsGetMiddleware),
         Middleware(BaseHTTPMiddleware, dispatch=add_security_headers),
         Middleware(BaseHTTPMiddleware, dispatch=report_database_outage),
         Middleware(BaseHTTPMiddleware, dispatch=limit_form_size),

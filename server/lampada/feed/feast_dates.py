@@ -32,19 +32,20 @@ def compute_pascha(year: int) -> date:
     return date(year, 3, 22) + timedelta(days=full_moon_offset + sunday_offset) + JULIAN_LAG
 
 
-def compute_civil_date(feast: Feast, style: CalendarStyle, year: int) -> date | None:
-    """Returns the feast's date in the church year `year`, or None if that year has no such day."""
+def compute_civil_date(feast: Feast, style: CalendarStyle, year: int) -> date:
+    """Returns the feast's date in the church year `year`."""
     if feast.rule == FeastRule.EASTER_OFFSET:
         return compute_pascha(year) + timedelta(days=feast.offset_days or 0)
-    if not feast.month or not feast.day or feast.day > count_days_in_month(feast.month, year):
-        return None
-    church_date = date(year, feast.month, feast.day)
+    if feast.month is None or feast.day is None:
+        raise ValueError("a fixed feast requires month and day")
+    # A feast of 29 February is kept on 28 February in common years.
+    church_date = date(year, feast.month, min(feast.day, count_days_in_month(feast.month, year)))
     return church_date + JULIAN_LAG if style == CalendarStyle.JULIAN else church_date
 
 
 def find_next_date(feast: Feast, style: CalendarStyle, today: date) -> FeastDate:
-    # Last year's feast can still be ahead, and 29 February can be four years away.
+    # A church date can fall in the previous or the next civil year.
     dates = (
-        compute_civil_date(feast, style, year) for year in range(today.year - 1, today.year + 5)
+        compute_civil_date(feast, style, year) for year in range(today.year - 1, today.year + 3)
     )
-    return FeastDate(min(candidate for candidate in dates if candidate and candidate >= today))
+    return FeastDate(min(candidate for candidate in dates if candidate >= today))

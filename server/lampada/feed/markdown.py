@@ -1,7 +1,8 @@
 from markdown_it import MarkdownIt
 
 # The same dialect as the app's renderer. Raw HTML is escaped.
-parser = MarkdownIt("js-default", {"typographer": True}).disable(["code", "fence", "backticks"])
+parser = MarkdownIt("js-default", {"typographer": True, "breaks": True})
+parser.disable(["code", "fence", "backticks"])
 
 
 def list_image_urls(body: str) -> list[str]:

@@ -69,6 +69,25 @@ async def test_keeps_a_photo_that_was_added_in_another_window(editor, files, alb
     assert len((await fetch_feed())["albums"][0]["photos"]) == 2
 
 
+async def test_stale_form_does_not_overwrite_captions(editor, files, album_id, fetch_feed):
+    path = f"albums/edit?pk={album_id}"
+    revision = get_input_value(await editor.get_page(path), "revision")
+    await editor.submit_form(path, **build_form(build_item(files[0], caption="Procession")))
+
+    await editor.submit_form(path, **build_form(*map(build_item, files)), revision=revision)
+
+    assert (await fetch_feed())["albums"][0]["photos"][0]["caption"] == "Procession"
+
+
+async def test_current_form_is_saved_without_a_conflict(editor, files, album_id):
+    path = f"albums/edit?pk={album_id}"
+    revision = get_input_value(await editor.get_page(path), "revision")
+
+    response = await editor.submit_form(path, **build_form(build_item(files[1])), revision=revision)
+
+    assert response.status_code == 303
+
+
 async def test_deleting_an_album_deletes_its_files(editor, album_id, settings):
     await editor.run_row_action("albums", "delete", album_id)
 

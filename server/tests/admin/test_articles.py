@@ -42,6 +42,18 @@ async def test_preview_renders_markdown(editor):
     assert response.text == "<h2>Founders</h2>\n"
 
 
+async def test_preview_keeps_a_single_line_break(editor):
+    response = await editor.submit_form("previews/article", body="O Lord,\r\nsave Thy people")
+
+    assert response.text == "<p>O Lord,<br>\nsave Thy people</p>\n"
+
+
+async def test_preview_keeps_indented_text_and_backticks_as_prose(editor):
+    response = await editor.submit_form("previews/article", body="    Abbot `Paul`")
+
+    assert response.text == "<p>Abbot `Paul`</p>\n"
+
+
 async def test_preview_keeps_html_as_text(editor):
     response = await editor.submit_form(
         "previews/article", body="<script>x</script> [a](javascript:x)"
@@ -54,3 +66,8 @@ async def test_an_article_cannot_be_deleted(editor):
     response = await editor.run_row_action("articles", "delete", "history")
 
     assert response.status_code == 400
+
+
+@pytest.mark.parametrize("row_id", ["missing", "\x00"])
+async def test_unknown_id_is_not_found(editor, row_id):
+    assert (await editor.get_page("articles/edit", pk=row_id)).status_code == 404

@@ -128,6 +128,15 @@ async def test_expired_session_is_refused(editor, database):
     assert not await is_logged_in(editor)
 
 
+async def test_login_after_a_refused_action_says_that_it_was_not_done(visitor):
+    refusal = await visitor.submit_form("slips/printed", request_ids="[1]")
+    login_path = refusal.headers["Location"].partition("/admin/")[2]
+
+    login = await visitor.submit_form(login_path, username=USERNAME, password=PASSWORD)
+
+    assert "nothing was changed" in (await visitor.client.get(login.headers["Location"])).text
+
+
 async def test_use_extends_the_session(editor, database):
     tomorrow = datetime.now(UTC) + timedelta(days=1)
     await database.execute(update(LoginSession).values(expires_at=tomorrow))

@@ -77,6 +77,28 @@ async def test_shows_the_saved_schedule_in_columns(editor):
     assert get_input_value(page, "schedule.time") == "17:00"
 
 
+@pytest.mark.parametrize(
+    ("days", "time", "expected_message"),
+    [("Saturdays", "", "Fill in “Time” too"), ("Sat | Sun", "7:00", "“|” cannot be used")],
+)
+async def test_refuses_a_service_that_the_app_cannot_show_in_columns(
+    editor, days, time, expected_message
+):
+    form = {"schedule.service": "Liturgy", "schedule.days": days, "schedule.time": time}
+
+    response = await editor.submit_form(CONTACTS_PATH, **form)
+
+    assert expected_message in list_field_errors(response)[0]
+
+
+async def test_head_request_does_not_save_an_empty_form(editor, fetch_feed):
+    await editor.submit_form(DONATIONS_PATH, recipient="Holy Trinity")
+
+    await editor.client.head(f"/admin/{DONATIONS_PATH}")
+
+    assert (await fetch_feed())["donate"]["recipient"] == "Holy Trinity"
+
+
 async def test_names_the_row_that_is_incomplete(editor):
     response = await editor.submit_form(CONTACTS_PATH, **{"links.label": "Website"})
 

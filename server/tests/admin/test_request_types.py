@@ -1,7 +1,7 @@
 import pytest
 
 from lampada.prayer_requests.models import PrayerRequest
-from tests.admin.browser import list_field_errors
+from tests.admin.browser import get_input_value, list_field_errors
 from tests.builders import build_prayer_request, build_request_type, insert_rows, list_rows
 
 
@@ -15,6 +15,10 @@ async def test_publishes_kinds_and_description(editor, fetch_feed):
     assert (await fetch_feed())["requestTypeDetails"] == {
         "Moleben": {"kinds": ["health"], "description": "A short service."}
     }
+
+
+async def test_new_type_has_no_default_duration(editor):
+    assert get_input_value(await editor.get_page("request-types/create"), "duration_days") == ""
 
 
 async def test_requires_a_kind(editor):

@@ -25,7 +25,8 @@ def test_computes_pascha(pascha):
         pytest.param(
             REVISED_JULIAN, 12, 25, date(2027, 1, 2), date(2027, 12, 25), id="new calendar"
         ),
-        pytest.param(JULIAN, 2, 29, date(2024, 3, 14), date(2028, 3, 13), id="leap day"),
+        pytest.param(JULIAN, 2, 29, date(2028, 1, 1), date(2028, 3, 13), id="leap day"),
+        pytest.param(JULIAN, 2, 29, date(2027, 1, 1), date(2027, 3, 13), id="no leap day"),
     ],
 )
 def test_finds_the_next_fixed_feast(style, month, day, today, expected_date):

@@ -65,6 +65,10 @@ class AlbumView(OrderedListView):
         detail = format_count(len(row.photos), "photo")
         return RowSummary(row.title, detail, thumbnail_url, group=str(row.year))
 
+    def list_edited_values(self, row: Album) -> list[object]:
+        photo_values = [(photo.file_name, photo.caption, photo.is_cover) for photo in row.photos]
+        return [*super().list_edited_values(row), *photo_values]
+
     async def convert_values(
         self, request: Request, form_values: dict[str, Any], row: Album | None
     ) -> dict[str, Any]:

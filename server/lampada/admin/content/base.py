@@ -75,13 +75,19 @@ class ContentView(ModelView):
             return {"id": obj.id, "summary": await self.summarize_row(request, obj)}
         return await super().serialize(obj, request, *args, **kwargs)
 
-    def compute_revision(self, row: Base) -> str:
-        """Returns a hash of the row's edited columns, which the form submits back."""
+    async def find_by_pk(self, request: Request, pk: Any) -> Any:
+        # PostgreSQL raises an error for a NUL character instead of finding no row.
+        return None if "\x00" in str(pk) else await super().find_by_pk(request, pk)
+
+    def list_edited_values(self, row: Any) -> list[object]:
         column_names = inspect(self.model_class).column_attrs.keys()
-        values = [
+        return [
             str(getattr(row, field.name)) for field in self.fields if field.name in column_names
         ]
-        return hashlib.sha256(ascii(values).encode()).hexdigest()
+
+    def compute_revision(self, row: Base) -> str:
+        """Returns a hash of the values that the form edits. The form submits it back."""
+        return hashlib.sha256(ascii(self.list_edited_values(row)).encode()).hexdigest()
 
     async def convert_values(
         self, request: Request, form_values: dict[str, Any], row: Any | None

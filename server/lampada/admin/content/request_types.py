@@ -47,7 +47,6 @@ class RequestTypeView(OrderedListView):
             "For how many days the names are read",
             minimum=1,
             maximum=MAX_DURATION_DAYS,
-            default=1,
             help_text="1 for a single service. A change applies only to later requests.",
         ),
         TextField(

@@ -34,12 +34,15 @@ class RowsField(FormField):
     def convert_value(self, value: list[Row]) -> Any:
         return [self.convert_row(row) for row in value]
 
+    def check_row(self, row: Row) -> None:
+        for column in self.columns:
+            if column.required and not row[column.name]:
+                raise ValueError(f"Fill in “{column.label}” too.")
+
     def convert_row(self, row: Row) -> Row:
         row_name = next(filter(None, row.values()))[:40]
         try:
-            for column in self.columns:
-                if column.required and not row[column.name]:
-                    raise ValueError(f"Fill in “{column.label}” too.")
+            self.check_row(row)
             return {column.name: column.convert_value(row[column.name]) for column in self.columns}
         except ValueError as error:
             raise ValueError(f"“{row_name}”: {error}") from None
@@ -65,6 +68,14 @@ class ScheduleField(RowsField):
             self.build_row(line.split(SCHEDULE_COLUMN_SEPARATOR, len(self.columns) - 1))
             for line in value.splitlines()
         ]
+
+    def check_row(self, row: Row) -> None:
+        """Refuses a row that the app would show as plain text with its separators."""
+        super().check_row(row)
+        if any(SCHEDULE_COLUMN_SEPARATOR in cell for cell in row.values()):
+            raise ValueError(f"“{SCHEDULE_COLUMN_SEPARATOR}” cannot be used here. Write a comma.")
+        if row["days"] and not row["time"]:
+            raise ValueError("Fill in “Time” too, such as “09:00” or “After Vespers”.")
 
     def convert_value(self, value: list[Row]) -> str:
         separator = f" {SCHEDULE_COLUMN_SEPARATOR} "

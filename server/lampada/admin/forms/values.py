@@ -9,6 +9,9 @@ from stdnum import bic, iban
 from stdnum.exceptions import InvalidChecksum
 from stdnum.exceptions import ValidationError as NumberValidationError
 
+IBAN_LABEL = re.compile(r"^IBAN\s*:?")
+# A separator is required, because a BIC can itself start with these letters.
+BIC_LABEL = re.compile(r"^((BIC|SWIFT|CODE)[\s:/-]+)+")
 URL_SCHEME = re.compile(r"[a-z][a-z0-9+-]*:(?!\d)", re.IGNORECASE)
 VIDEO_SITE_LINK = re.compile(
     r"https?://|\b(youtube\.com|youtu\.be|vimeo\.com|rutube\.ru|vk\.com|facebook\.com)/",
@@ -25,15 +28,15 @@ def remove_invisible_characters(text: str) -> str:
     return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 
-def compact_bank_code(text: str, label: str) -> str:
-    code = re.sub(r"[\s-]", "", remove_invisible_characters(text)).upper()
-    return code.removeprefix(label).lstrip(":")
+def compact_bank_code(text: str, label_pattern: re.Pattern[str]) -> str:
+    code = label_pattern.sub("", remove_invisible_characters(text).strip().upper())
+    return re.sub(r"[\s-]", "", code)
 
 
 def parse_iban(text: str) -> str:
     try:
         # National checks also look the bank up in a bundled list, which goes out of date.
-        return iban.validate(compact_bank_code(text, "IBAN"), check_country=False)
+        return iban.validate(compact_bank_code(text, IBAN_LABEL), check_country=False)
     except InvalidChecksum:
         raise ValueError(
             "This IBAN does not pass its check, so a character is probably wrong or missing. "
@@ -47,7 +50,7 @@ def parse_iban(text: str) -> str:
 
 def parse_bic(text: str) -> str:
     try:
-        return bic.validate(compact_bank_code(text, "BIC:"))
+        return bic.validate(compact_bank_code(text, BIC_LABEL))
     except NumberValidationError:
         raise ValueError("A BIC (SWIFT code) has 8 or 11 letters and digits.") from None
 

@@ -23,6 +23,16 @@
     {% endif %}
     {{ form_body }}
     <div class="form-footer">
+      <p class="field-error" role="alert" hidden data-save-error="loggedOut">
+        Not saved yet: you were logged out.
+        <a href="{{ url_for('admin:index') }}" target="_blank">Log in again in a new tab</a>, then come back and press Save.
+      </p>
+      <p class="field-error" role="alert" hidden data-save-error="deleted">
+        Not saved: this was deleted in another window. Copy what you need before you leave.
+      </p>
+      <p class="field-error" role="alert" hidden data-save-error="unreachable">
+        Not saved yet: the server cannot be reached. Keep this page open and press Save again in a minute.
+      </p>
       <button class="button button-primary" {% if view.is_singleton %}name="_continue_editing"{% endif %} data-save-button>
         {{ render_icon("check") }} Save
       </button>

@@ -112,6 +112,13 @@ textarea {
   border-radius: 0 0 var(--card-radius) var(--card-radius);
   background: var(--surface);
 }
+.form-footer .field-error {
+  flex-basis: 100%;
+}
+.form-footer .field-error a {
+  color: inherit;
+  text-decoration: underline;
+}
 
 .markdown-field {
   display: grid;
@@ -146,6 +153,10 @@ textarea {
   padding-left: 24px;
   list-style: revert;
 }
+/* A paragraph that starts with a year and a full stop is a list with a four-digit marker. */
+.article ol {
+  padding-left: 3em;
+}
 .article img {
   display: block;
   width: 100%;
@@ -160,7 +171,6 @@ textarea {
 .article blockquote {
   padding-left: 14px;
   border-left: 3px solid var(--primary-outline);
-  font-style: italic;
 }
 
 @media (min-width: 601px) {

@@ -109,6 +109,8 @@
   text-align: left;
 }
 .reading-list li {
+  padding-left: 5mm;
+  text-indent: -5mm;
   break-inside: avoid;
 }
 
