@@ -28,10 +28,11 @@ async function expectFirstParagraph(page: Page, testId: string) {
 async function scrollToSeventhPrayer(page: Page) {
   await page.goto('/prayers/morning');
   const verse = page.getByTestId(SEVENTH_PRAYER_VERSE);
+  // The verse can reach the top only when a screenful of text is mounted after it.
+  const laterPrayer = page.getByTestId('paragraph-prayer-9.0');
   await page.getByTestId('prayer-text').hover();
-  while ((await verse.count()) === 0) {
+  while ((await laterPrayer.count()) === 0) {
     await page.mouse.wheel(0, 500);
-    await page.waitForTimeout(50);
   }
   await verse.evaluate((row) => row.scrollIntoView());
   await expectFirstParagraph(page, SEVENTH_PRAYER_VERSE);

@@ -6,6 +6,12 @@ defineScreenshots('prayer book', async (page, capture) => {
   await page.getByText('Daily rule', { exact: true }).waitFor();
   await capture('prayers');
 
+  await page.getByRole('textbox').fill('lover of mankind');
+  await capture('prayers-search');
+  await page.getByRole('textbox').fill('xylophone');
+  await capture('prayers-no-match');
+  await press(page, 'Clear the search');
+
   await page.getByRole('button', { name: 'About this translation' }).scrollIntoViewIfNeeded();
   await capture('prayers-end');
 
@@ -17,13 +23,6 @@ defineScreenshots('prayer book', async (page, capture) => {
   await capture('prayers-canons');
   await press(page, /^Canon of Repentance/);
   await capture('reader-canon');
-  await press(page, 'Back');
-  await press(page, 'Back');
-
-  await page.getByRole('textbox').fill('lover of mankind');
-  await capture('prayers-search');
-  await page.getByRole('textbox').fill('xylophone');
-  await capture('prayers-no-match');
 
   await page.goto('/prayers/matins');
   await page.getByText('This prayer is not in the prayer book').waitFor();
@@ -46,7 +45,7 @@ defineScreenshots('reader', async (page, capture) => {
   await press(page, 'Bookmark The Lord’s Prayer');
   await capture('reader-bookmarked');
 
-  await press(page, 'Back');
+  await page.goto('/');
   await page.getByRole('button', { name: /^Continue/ }).scrollIntoViewIfNeeded();
   await capture('home-continue');
 

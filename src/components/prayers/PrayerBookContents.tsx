@@ -28,7 +28,7 @@ export function PrayerBookContents(): ReactElement {
         <SectionRow sectionId="before-communion" />
         <SectionRow sectionId="after-communion" />
         <ListRow
-          icon="book-open-variant-outline"
+          icon="book-open-outline"
           title="Canons"
           subtitle="Four canons and the Akathist"
           onPress={() => router.navigate('/prayers/canons')}

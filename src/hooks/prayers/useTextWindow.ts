@@ -83,6 +83,8 @@ export function useTextWindow(
       mountMoreRows();
     },
     onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+      // A trailing event from a view that is already hidden or unmounted reports offset 0.
+      if (layoutMeasurement.height === 0) return;
       const offset = contentOffset.y;
       scrollOffset.current = offset;
       // The scroll event that prepending causes can arrive before the block's layout event.

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { screen, within } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { buildSection, findParagraphIndex } from '@/lib/prayers/sections';
 import { createServicesWithNames } from '@test/builders/commemoration';
@@ -53,6 +53,16 @@ describe('position', () => {
     await press('Close');
 
     expect(listMountedParagraphIds()[0]).toBe('prayer-7.0');
+  });
+
+  test('ignores a scroll event from a view without a size', async () => {
+    await openAtSeventhPrayer();
+
+    fireEvent.scroll(screen.getByTestId('prayer-text'), {
+      nativeEvent: { contentOffset: { x: 0, y: 0 }, layoutMeasurement: { width: 0, height: 0 } },
+    });
+
+    expect(screen.getByText(SEVENTH_PRAYER_PROGRESS)).toBeOnTheScreen();
   });
 
   test('is kept past midnight', async () => {

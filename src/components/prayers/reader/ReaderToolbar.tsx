@@ -8,6 +8,8 @@ import { radii, shadows, spacing } from '@/constants/layout';
 import { maxTextScales } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeProvider';
 
+const BUTTON_HEIGHT = 52;
+
 interface ToolbarButtonProps {
   icon: IconName;
   label: string;
@@ -46,22 +48,35 @@ export function ReaderToolbar({
   const { colors } = useTheme();
 
   return (
-    <View
-      style={[styles.toolbar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
-    >
-      <ToolbarButton icon="format-list-bulleted" label="Contents" onPress={onOpenContents} />
-      <ToolbarButton
-        icon="format-letter-case"
-        label="Text"
-        hasDivider
-        onPress={onOpenTextSettings}
-      />
-      {onListen && <ToolbarButton icon="headphones" label="Listen" hasDivider onPress={onListen} />}
-    </View>
+    <>
+      {/* Hides the text that would show below the toolbar. */}
+      <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
+      <View
+        style={[styles.toolbar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+      >
+        <ToolbarButton icon="format-list-bulleted" label="Contents" onPress={onOpenContents} />
+        <ToolbarButton
+          icon="format-letter-case"
+          label="Text"
+          hasDivider
+          onPress={onOpenTextSettings}
+        />
+        {onListen && (
+          <ToolbarButton icon="headphones" label="Listen" hasDivider onPress={onListen} />
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    height: spacing.md + BUTTON_HEIGHT / 2,
+  },
   toolbar: {
     position: 'absolute',
     bottom: spacing.md,
@@ -80,7 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
   },
   divider: { width: 1, height: 24 },
 });
