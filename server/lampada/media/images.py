@@ -27,7 +27,7 @@ TRANSPOSITIONS_BY_ORIENTATION = {
 }
 
 # What Pillow and libheif raise for damaged data.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError)
 
 pillow_heif.register_heif_opener(thumbnails=False)
 # decode_image applies MAX_MEGAPIXELS instead, also before any pixel is decoded.

@@ -134,3 +134,11 @@ def test_rejects_more_than_120_megapixels_from_the_header(convert_and_open):
 
     with pytest.raises(RejectedFileError, match="120 megapixels"):
         convert_and_open(header)
+
+
+def test_rejects_a_photo_whose_orientation_tag_is_unreadable(convert_and_open):
+    # Changes the type of Orientation (0x0112) to a rational, whose data lies outside the file.
+    exif = build_phone_exif().replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
+
+    with pytest.raises(RejectedFileError, match="damaged"):
+        convert_and_open(build_image(exif=exif))
