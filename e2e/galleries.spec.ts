@@ -84,6 +84,18 @@ test('a photo that was viewed opens offline, and other albums are hidden', async
   await openFirstPhoto(page);
 });
 
+test('an album of which only thumbnails were seen is not listed offline', async ({ page }) => {
+  await press(page, /^Nativity at the monastery/);
+  const thumbnail = page.getByRole('button', { name: FIRST_CAPTION }).locator('img');
+  await expect(thumbnail).not.toHaveJSProperty('naturalWidth', 0);
+  await press(page, 'Back');
+
+  await page.context().setOffline(true);
+
+  await expect(page.getByText(/No saved photos|more photos will appear/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Nativity at the monastery/ })).toBeHidden();
+});
+
 test('a video plays inline', async ({ page }) => {
   await press(page, 'Videos', 'tab');
 

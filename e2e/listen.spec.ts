@@ -24,7 +24,7 @@ test('acceptance 10: a downloaded track plays offline, and deleting it frees its
 
   await setOnline(page, false);
   await page.goto('/settings');
-  await expect(page.getByText(`${listedSize} used`)).toBeVisible();
+  await expect(page.getByText(`1 saved recording · ${listedSize}`)).toBeVisible();
 
   await page.goto(CHOIR_URL);
   await expect(page.getByText('Offline — showing saved items')).toBeVisible();
@@ -35,9 +35,9 @@ test('acceptance 10: a downloaded track plays offline, and deleting it frees its
   await press(page, 'Delete');
   await expect(page.getByText(`This frees ${listedSize}.`)).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(page.getByText('Nothing is playing')).toBeVisible();
+  await expect(page.getByText('Listen offline')).toBeVisible();
   await page.goto('/settings');
-  await expect(page.getByText('0 KB used')).toBeVisible();
+  await expect(page.getByText('No saved recordings')).toBeVisible();
 });
 
 test('a stream seeks to its end and the next track starts', async ({ page }) => {

@@ -10,5 +10,7 @@ export function createPreviewImageCache(): ImageCache {
         image.onerror = () => resolve(false);
         image.src = uri;
       }),
+    // The HTTP cache belongs to the browser and does not count as the app's storage.
+    getSizeBytes: async () => 0,
   };
 }

@@ -81,6 +81,20 @@ test('pages again after a double tap on a zoomed photo', async () => {
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });
 
+test.each(['onTouchesUp', 'onTouchesCancelled'])(
+  'pages again after two touches that end in %s without a pinch',
+  async (callbackName) => {
+    await renderViewer();
+    const { handlers } = getByGestureTestId('photo-pinch');
+    await act(async () => handlers.onTouchesDown({ numberOfTouches: 2 }));
+    await act(async () => handlers[callbackName]({ numberOfTouches: 0 }));
+
+    swipeTo(2);
+
+    expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+  },
+);
+
 test('pages again after Previous leaves a zoomed photo', async () => {
   await renderViewer();
   await pinchTo(2);

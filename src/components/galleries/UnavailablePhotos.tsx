@@ -1,13 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { OrnamentDivider } from '@/components/ui/OrnamentDivider';
+import { OfflineFooter } from '@/components/ui/OfflineFooter';
 import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { spacing } from '@/constants/layout';
 import type { Album } from '@/lib/feed/types';
-import { formatCount } from '@/lib/text/format';
 
 interface UnavailablePhotosProps {
   feedAlbums: Album[];
@@ -47,16 +43,5 @@ export function UnavailablePhotos({
   if (albums.length === 0) {
     return <NoSavedPhotos />;
   }
-  return (
-    <View style={styles.note}>
-      <OrnamentDivider />
-      <AppText color="onSurfaceVariant" align="center">
-        {formatCount(unavailableCount, 'more photo')} will appear when you are back online.
-      </AppText>
-    </View>
-  );
+  return <OfflineFooter hiddenCount={unavailableCount} itemName="photo" />;
 }
-
-const styles = StyleSheet.create({
-  note: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
-});

@@ -3,9 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FeedRefreshControl } from '@/components/feed/FeedRefreshControl';
-import { AppText } from '@/components/ui/AppText';
 import { OfflineBanner } from '@/components/ui/NoticeBanner';
-import { OrnamentDivider } from '@/components/ui/OrnamentDivider';
+import { OfflineFooter } from '@/components/ui/OfflineFooter';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -15,7 +14,6 @@ import { useCollectionTracks } from '@/hooks/listen/useCollectionTracks';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatFileSize } from '@/lib/listen/formatFileSize';
 import { COLLECTION_LABELS, sumSizeBytes, type TrackCollection } from '@/lib/listen/tracks';
-import { formatCount } from '@/lib/text/format';
 
 import { CollectionHero } from './CollectionHero';
 import { DownloadAllBar } from './DownloadAllBar';
@@ -70,14 +68,6 @@ export function ListenScreen({ requestedCollection }: ListenScreenProps): ReactE
       )}
     </View>
   );
-  const offlineFooter = (
-    <View style={styles.footer}>
-      <OrnamentDivider />
-      <AppText variant="caption" color="onSurfaceVariant" align="center">
-        {formatCount(unsavedCount, 'more recording')} will appear when you are back online.
-      </AppText>
-    </View>
-  );
 
   return (
     <Screen isAboveTabBar>
@@ -86,7 +76,11 @@ export function ListenScreen({ requestedCollection }: ListenScreenProps): ReactE
         refreshControl={<FeedRefreshControl />}
         ListHeaderComponent={header}
         ListEmptyComponent={<NoTracks isHiddenOffline={isHidingTracks} />}
-        ListFooterComponent={hasTracks && isHidingTracks ? offlineFooter : null}
+        ListFooterComponent={
+          hasTracks && isHidingTracks ? (
+            <OfflineFooter hiddenCount={unsavedCount} itemName="recording" />
+          ) : null
+        }
       />
     </Screen>
   );
@@ -94,5 +88,4 @@ export function ListenScreen({ requestedCollection }: ListenScreenProps): ReactE
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, padding: spacing.xl },
 });

@@ -43,7 +43,7 @@ export function MiniPlayer(): ReactNode {
         <View style={styles.row}>
           <Touchable
             aria-label={`Open the player: ${track.title}, ${subtitle}`}
-            onPress={() => router.push('/player')}
+            onPress={() => router.navigate('/player')}
             style={[styles.openArea, isLargeText && styles.withoutCover]}
           >
             {!isLargeText && <Picture source={artwork.logo} style={styles.cover} />}

@@ -42,6 +42,12 @@ describe('opened from the mini player', () => {
     expect(services.audioPlayer.seekTo).toHaveBeenCalledWith(90);
   });
 
+  test('a screen reader seeks without a drag', () => {
+    fireEvent(screen.getByLabelText('Position'), 'valueChange', 9);
+
+    expect(services.audioPlayer.seekTo).toHaveBeenCalledWith(9);
+  });
+
   test('the playlist plays the chosen track', async () => {
     await press('Playlist');
 
@@ -98,6 +104,22 @@ describe('opened from the reader', () => {
 
     expect(screen.queryByRole('button', { name: 'Listen' })).toBeNull();
   });
+});
+
+test('Listen restarts a finished section from its first recording', async () => {
+  const tracks = [1, 2].map((id) =>
+    buildTrack(id, { collection: 'prayer', prayerSectionId: 'morning' }),
+  );
+  services = await createServicesWithTracks(tracks);
+  await renderApp({ url: '/prayers/morning', services });
+  await press('Listen');
+  await press('Next');
+  act(() => services.audioPlayer.emitStatus({ phase: 'finished' }));
+  await press('Hide the player');
+
+  await press('Listen');
+
+  expect(services.audioPlayer.getPlayingSource().title).toBe('Track 1');
 });
 
 test('a link to the closed player leads to the recordings', async () => {

@@ -26,7 +26,8 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactElement 
         maximumValue={durationSec}
         value={positionSec}
         onSlidingStart={setDraggedSec}
-        onValueChange={(value) => setDraggedSec((current) => (current === null ? null : value))}
+        // TalkBack changes the value without starting or completing a slide.
+        onValueChange={draggedSec === null ? playbackQueue.seekTo : setDraggedSec}
         onSlidingComplete={(value) => {
           playbackQueue.seekTo(value);
           setDraggedSec(null);

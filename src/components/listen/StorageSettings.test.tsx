@@ -1,5 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
+import { FEED_CACHE_PATH } from '@/lib/feed/feedCache';
 import { getListenQueues } from '@/lib/listen/listenQueues';
 import { buildTracks } from '@test/builders/track';
 import { createServicesWithTracks, flushPromises, listTrackFileNames } from '@test/listen';
@@ -13,11 +15,23 @@ async function openSettingsWithSavedTracks(count) {
   return renderApp({ url: '/settings', services });
 }
 
-test('shows the size and the number of the saved recordings', async () => {
+test('shows the number and the size of the saved recordings', async () => {
   await openSettingsWithSavedTracks(2);
 
-  expect(screen.getByText('4.0 MB used')).toBeVisible();
-  expect(screen.getByText('2 saved recordings')).toBeVisible();
+  expect(screen.getByText('2 saved recordings · 4.0 MB')).toBeVisible();
+});
+
+test('counts the recordings, the feed, the saved images and the image cache as used', async () => {
+  const services = await createServicesWithTracks(buildTracks(1));
+  await renderApp({ url: '/listen?collection=choir', services });
+  await press('Download Track 1');
+  services.fileStore.files.get(FEED_CACHE_PATH).sizeBytes = 400_000;
+  services.fileStore.files.set('images/icon.jpg', { sizeBytes: 1_000_000 });
+  services.imageCache.getSizeBytes.mockResolvedValue(30_000_000);
+
+  act(() => router.push('/settings'));
+
+  expect(await screen.findByText('33.4 MB used')).toBeVisible();
 });
 
 test('Clear downloads deletes every recording after confirmation', async () => {
@@ -26,7 +40,7 @@ test('Clear downloads deletes every recording after confirmation', async () => {
 
   await press('Clear');
 
-  expect(screen.getByText('0 KB used')).toBeVisible();
+  expect(screen.getByText('No saved recordings')).toBeVisible();
   expect(await listTrackFileNames(services)).toEqual([]);
 });
 

@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { spacing } from '@/constants/layout';
 import { useDownloadActions, useDownloads, useRestoreStatus } from '@/hooks/listen/useDownloads';
-import { useSavedImageSize } from '@/hooks/listen/useSavedImageSize';
+import { useOfflineContentSize } from '@/hooks/listen/useOfflineContentSize';
 import { listTracksWithStatus } from '@/lib/listen/downloadQueue';
 import { formatFileSize } from '@/lib/listen/formatFileSize';
 import { sumSizeBytes } from '@/lib/listen/tracks';
@@ -19,15 +19,16 @@ import { RestoreFailureNotice } from './RestoreFailureNotice';
 
 function StorageCard(): ReactElement {
   const downloads = useDownloads();
-  const imageSizeBytes = useSavedImageSize();
+  const contentSizeBytes = useOfflineContentSize() ?? 0;
   const { removeDownloads } = useDownloadActions();
   const [isConfirming, setIsConfirming] = useState(false);
   const savedTracks = listTracksWithStatus(downloads, 'saved');
   const pendingTracks = listTracksWithStatus(downloads, 'queued', 'downloading');
-  const size = formatFileSize(sumSizeBytes(savedTracks));
+  const trackSizeBytes = sumSizeBytes(savedTracks);
+  const trackSize = formatFileSize(trackSizeBytes);
   const savedText =
     savedTracks.length > 0
-      ? formatCount(savedTracks.length, 'saved recording')
+      ? `${formatCount(savedTracks.length, 'saved recording')} · ${trackSize}`
       : 'No saved recordings';
 
   return (
@@ -35,7 +36,7 @@ function StorageCard(): ReactElement {
       <ListRow
         icon="tray-arrow-down"
         titleVariant="label"
-        title={`${size} used`}
+        title={`${formatFileSize(trackSizeBytes + contentSizeBytes)} used`}
         subtitle={
           pendingTracks.length > 0 ? `${savedText}, ${pendingTracks.length} to download` : savedText
         }
@@ -48,16 +49,17 @@ function StorageCard(): ReactElement {
           disabled={savedTracks.length + pendingTracks.length === 0}
           onPress={() => setIsConfirming(true)}
         />
-        {imageSizeBytes ? (
+        {contentSizeBytes > 0 && (
           <AppText variant="caption" color="onSurfaceVariant" align="center">
-            Offline pictures take another {formatFileSize(imageSizeBytes)}.
+            Articles and pictures take {formatFileSize(contentSizeBytes)}, and stay for reading
+            offline.
           </AppText>
-        ) : null}
+        )}
       </View>
       <ConfirmDialog
         isVisible={isConfirming}
         title="Clear all downloads?"
-        message={`This frees ${size}. You can still listen online to the recordings that the monastery offers.`}
+        message={`This frees ${trackSize}. You can still listen online to the recordings that the monastery offers.`}
         confirmLabel="Clear"
         onConfirm={() => {
           removeDownloads([...savedTracks, ...pendingTracks]);

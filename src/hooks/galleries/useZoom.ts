@@ -60,6 +60,11 @@ export function useZoom(
     );
   };
 
+  const reportZoom = () => {
+    'worklet';
+    scheduleOnRN(onZoomChange, transform.get().scale > 1);
+  };
+
   const pinch = Gesture.Pinch()
     .withTestId('photo-pinch')
     .onTouchesDown(({ numberOfTouches }) => {
@@ -72,7 +77,10 @@ export function useZoom(
       const targetScale = clamp(transform.get().scale * scaleChange, 1, MAX_SCALE);
       transform.set(getZoomedTransform(targetScale, focalX, focalY));
     })
-    .onFinalize(() => scheduleOnRN(onZoomChange, transform.get().scale > 1));
+    .onFinalize(reportZoom)
+    // iOS does not finalize a pinch that it never recognized, such as a two-finger tap.
+    .onTouchesUp(reportZoom)
+    .onTouchesCancelled(reportZoom);
 
   const pan = Gesture.Pan()
     .enabled(isZoomed)
@@ -89,11 +97,7 @@ export function useZoom(
     .onStart(({ x, y }) => {
       const isZoomingIn = transform.get().scale === 1;
       const target = isZoomingIn ? getZoomedTransform(DOUBLE_TAP_SCALE, x, y) : NO_ZOOM;
-      transform.set(
-        withTiming(target, { duration: DOUBLE_TAP_DURATION_MS }, () =>
-          scheduleOnRN(onZoomChange, transform.get().scale > 1),
-        ),
-      );
+      transform.set(withTiming(target, { duration: DOUBLE_TAP_DURATION_MS }, reportZoom));
     });
 
   const singleTap = Gesture.Tap()

@@ -22,12 +22,13 @@ export function useSectionRecording(sectionId: string): { play: () => void } | n
 
   function play(): void {
     const playback = playbackQueue.playback.getState();
-    if (!playback || !tracks.some((track) => getTrackPhase(playback, track))) {
+    const phase = tracks.map((track) => getTrackPhase(playback, track)).find(Boolean);
+    if (phase === undefined || phase === 'finished') {
       playbackQueue.playTracks(tracks, firstPlayableIndex);
-    } else if (!isActivePhase(playback.phase)) {
+    } else if (!isActivePhase(phase)) {
       playbackQueue.togglePlayback();
     }
-    router.push('/player');
+    router.navigate('/player');
   }
 
   return firstPlayableIndex === -1 ? null : { play };

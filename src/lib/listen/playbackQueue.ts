@@ -159,6 +159,7 @@ export function createPlaybackQueue(
     }
   });
 
+  /** The player stays open, because iOS cannot dismiss its playlist below a closing dialog. */
   const replaceDeletedFile = withPlayback((current) => {
     if (loadedSource !== 'file' || isSaved(current.track)) {
       return;
@@ -166,7 +167,7 @@ export function createPlaybackQueue(
     if (isActivePhase(current.phase) && canPlay(current.track)) {
       reloadTrack(current);
     } else {
-      close();
+      stopPlayer({ phase: 'paused' });
     }
   });
 

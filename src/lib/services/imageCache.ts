@@ -2,4 +2,5 @@
 export interface ImageCache {
   /** Called while offline: resolves to true when an image view can still load `uri`. */
   hasImage(uri: string): Promise<boolean>;
+  getSizeBytes(): Promise<number>;
 }
