@@ -11,10 +11,14 @@ import { logRejection } from '@/lib/logError';
 import { createRequestQueue, type RequestQueue } from '@/lib/requests/requestQueue';
 
 import { useServices } from './ServicesContext';
+import { useShowToast } from './ToastProvider';
 import { useOnForeground } from './useOnForeground';
 import { useRequiredContext } from './useRequiredContext';
 
 export const REQUESTS_QUERY_KEY = ['requests'];
+
+const WRITE_ERROR_TEXT =
+  'The status of your request could not be saved. Free some space on the phone. There is no need to submit it again.';
 
 const RequestQueueContext = createContext<RequestQueue | null>(null);
 
@@ -28,10 +32,12 @@ export async function refreshRequests(queryClient: QueryClient): Promise<void> {
 export function RequestQueueProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
   const queryClient = useQueryClient();
+  const showToast = useShowToast();
   const [queue] = useState(() =>
-    createRequestQueue(services, () =>
-      logRejection('Refreshing requests', refreshRequests(queryClient)),
-    ),
+    createRequestQueue(services, {
+      onChange: () => logRejection('Refreshing requests', refreshRequests(queryClient)),
+      onWriteError: () => showToast({ text: WRITE_ERROR_TEXT }),
+    }),
   );
 
   useEffect(() => queue.start(), [queue]);

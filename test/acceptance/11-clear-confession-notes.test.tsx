@@ -48,7 +48,7 @@ test('acceptance 11: the date of the confession can be declined', async () => {
   await openClearDialog();
   await press('Clear all');
 
-  await press('Forget it');
+  await press('Erase date');
 
   expect(await screen.findByText('No date kept')).toBeOnTheScreen();
 });

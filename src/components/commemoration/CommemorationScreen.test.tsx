@@ -6,6 +6,7 @@ import { listRequests } from '@/lib/requests/repository';
 import { createServicesWithNames } from '@test/builders/commemoration';
 import { buildNames } from '@test/builders/requests';
 import { consentAndSubmit, typeText } from '@test/builders/requestsForm';
+import { expectLoggedErrors } from '@test/loggedErrors';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 
 const THREE_NAMES = [{ name: 'Anna' }, { name: 'Basil' }, { name: 'Cyril' }];
@@ -45,6 +46,19 @@ test('puts a deleted name back in its position on Undo', async () => {
   expect(listShownNames()).toEqual(['Anna', 'Cyril']);
 
   await press('Undo');
+
+  expect(listShownNames()).toEqual(['Anna', 'Basil', 'Cyril']);
+});
+
+test('puts a deleted name back on Retry after Undo fails', async () => {
+  expectLoggedErrors('A mutation');
+  const { database } = await renderList(THREE_NAMES);
+  await press('Edit Basil');
+  await press('Delete');
+  jest.spyOn(database, 'runInTransaction').mockRejectedValueOnce(new Error('disk full'));
+  await press('Undo');
+
+  await press('Retry');
 
   expect(listShownNames()).toEqual(['Anna', 'Basil', 'Cyril']);
 });
@@ -118,4 +132,29 @@ test('refuses an import that holds a name over 40 characters', async () => {
 
   expect(screen.getByText(/up to 40 characters/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add 2 names' })).toBeDisabled();
+});
+
+describe('on Back with names that are not imported yet', () => {
+  async function leaveImport() {
+    await renderList([]);
+    await press('Import names');
+    await typeText('Names', 'Anna, Olga');
+    await press('Back');
+  }
+
+  test('keeps the text on Keep', async () => {
+    await leaveImport();
+
+    await press('Keep');
+
+    expect(screen.getByDisplayValue('Anna, Olga')).toBeOnTheScreen();
+  });
+
+  test('returns to the list on Discard', async () => {
+    await leaveImport();
+
+    await press('Discard');
+
+    expect(screen).toHavePathname('/commemoration');
+  });
 });

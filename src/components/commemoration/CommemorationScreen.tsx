@@ -1,14 +1,12 @@
 import { useRouter } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { PendingQuery } from '@/components/requests/PendingQuery';
-import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { PillButton } from '@/components/ui/PillButton';
-import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TopBar } from '@/components/ui/TopBar';
-import { maxTextScales } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeProvider';
 import { useShowToast } from '@/context/ToastProvider';
 import { useNameLists } from '@/hooks/commemoration/useNameLists';
@@ -29,11 +27,14 @@ import { addListedNames, createDraft } from '@/lib/requests/draft';
 
 import { EmptyNameList } from './EmptyNameList';
 import { NameEditorSheet } from './NameEditorSheet';
+import { NameListFooter } from './NameListFooter';
 import { NamePickerSheet } from './NamePickerSheet';
 import { ReorderableNames } from './ReorderableNames';
 
 // A name added to a longer list can land below the visible rows.
 const VISIBLE_ROW_COUNT = 5;
+// In a narrower window the full title wraps beside the share button.
+const FULL_TITLE_MIN_WIDTH = 360;
 
 type OpenSheet = { type: 'editor'; entry?: CommemorationName } | { type: 'picker' };
 
@@ -95,22 +96,7 @@ function NameListBody({ lists }: { lists: NameLists }): ReactElement {
             header={tabs}
             onEdit={editEntry}
           />
-          <ScreenFooter>
-            <AdaptiveRow>
-              <PillButton
-                variant="outline"
-                label="Send as request"
-                maxScale={maxTextScales.caption}
-                onPress={() => setSheet({ type: 'picker' })}
-              />
-              <PillButton
-                icon="plus"
-                label="Add a name"
-                maxScale={maxTextScales.caption}
-                onPress={addEntry}
-              />
-            </AdaptiveRow>
-          </ScreenFooter>
+          <NameListFooter onSend={() => setSheet({ type: 'picker' })} onAdd={addEntry} />
         </>
       )}
       {sheet?.type === 'editor' && (
@@ -135,6 +121,7 @@ function NameListBody({ lists }: { lists: NameLists }): ReactElement {
 
 export function CommemorationScreen(): ReactElement {
   const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
   const shareLists = useShareNameLists();
   const listsQuery = useNameLists();
   const lists = listsQuery.data;
@@ -142,7 +129,9 @@ export function CommemorationScreen(): ReactElement {
 
   return (
     <Screen>
-      <TopBar title={isLargeText ? 'My list' : 'My commemoration list'}>
+      <TopBar
+        title={isLargeText || width < FULL_TITLE_MIN_WIDTH ? 'My list' : 'My commemoration list'}
+      >
         {lists && lists.living.length + lists.departed.length > 0 && (
           <IconButton
             icon="share-variant-outline"

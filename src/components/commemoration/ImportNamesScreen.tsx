@@ -1,5 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PendingQuery } from '@/components/requests/PendingQuery';
@@ -27,6 +27,8 @@ import {
 import { describeLongNames, isNameTooLong } from '@/lib/requests/draft';
 import { formatNames } from '@/lib/requests/formatRequest';
 import { formatCount } from '@/lib/text/format';
+
+import { DiscardImportDialog } from './DiscardImportDialog';
 
 function ImportPreview({ entries }: { entries: NameDetails[] }): ReactElement {
   return (
@@ -73,13 +75,16 @@ function ImportForm({ list, lists }: { list: NameList; lists: NameLists }): Reac
   }
 
   function importNames(): void {
-    addNames.mutate(entries, {
-      onSuccess() {
-        showToast({ text: `${countText} added.` });
-        goBack();
-      },
-    });
+    addNames.mutate(entries, { onSuccess: () => showToast({ text: `${countText} added.` }) });
   }
+
+  // In an effect, because DiscardImportDialog blocks navigation until it renders with the result.
+  const closeScreen = useEffectEvent(goBack);
+  useEffect(() => {
+    if (addNames.isSuccess) {
+      closeScreen();
+    }
+  }, [addNames.isSuccess]);
 
   return (
     <>
@@ -121,6 +126,7 @@ function ImportForm({ list, lists }: { list: NameList; lists: NameLists }): Reac
           onPress={importNames}
         />
       </ScreenFooter>
+      <DiscardImportDialog hasUnsavedNames={entries.length > 0 && !addNames.isSuccess} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { listNames } from '@/lib/commemoration/repository';
 import { createServicesWithNames } from '@test/builders/commemoration';
 import { typeText } from '@test/builders/requestsForm';
+import { expectLoggedErrors } from '@test/loggedErrors';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 
 async function renderAnna() {
@@ -58,7 +59,7 @@ test('asks before discarding typed text', async () => {
 });
 
 test('keeps the typed name and says so when saving fails', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  expectLoggedErrors('A mutation');
   const services = await renderAnna();
   await press('Add a name');
   await typeText('Baptismal name', 'Olga');
@@ -68,7 +69,19 @@ test('keeps the typed name and says so when saving fails', async () => {
 
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Olga')).toBeOnTheScreen();
-  consoleError.mockRestore();
+});
+
+test('keeps the order and says so when a move cannot be stored', async () => {
+  expectLoggedErrors('A mutation');
+  const services = await createServicesWithNames([{ name: 'Anna' }, { name: 'Basil' }]);
+  await renderApp({ url: '/commemoration', services });
+  await press('Edit Anna');
+  jest.spyOn(services.database, 'runInTransaction').mockRejectedValue(new Error('disk full'));
+
+  await press('Move down');
+
+  expect(screen.getByText('Number 1 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('The new order could not be saved.')).toBeOnTheScreen();
 });
 
 test('shows the memorial days after a move to Departed', async () => {

@@ -11,7 +11,7 @@ import type { CommemorationName } from '@/lib/commemoration/types';
 export function NamePositionRow({ entry }: { entry: CommemorationName }): ReactNode {
   const { list } = entry;
   const entries = useNameLists().data?.[list] ?? [];
-  const { mutate: moveName } = useMoveName();
+  const { mutate: moveName, isError } = useMoveName();
   const fromIndex = entries.findIndex(({ id }) => id === entry.id);
 
   if (fromIndex < 0 || entries.length < 2) {
@@ -21,6 +21,7 @@ export function NamePositionRow({ entry }: { entry: CommemorationName }): ReactN
     <ListRow
       title={`Number ${fromIndex + 1} of ${entries.length}`}
       titleVariant="body"
+      subtitle={isError ? 'The new order could not be saved.' : undefined}
       style={styles.row}
       trailing={
         <View style={styles.buttons}>

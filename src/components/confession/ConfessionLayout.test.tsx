@@ -5,6 +5,7 @@ import { loadConfessionSettings, saveLockEnabled } from '@/lib/confession/settin
 import { changeAppState } from '@test/appState';
 import { NOTE_TEXT } from '@test/builders/confessionNote';
 import { createServicesWithNotes, typeNote } from '@test/confession';
+import { expectLoggedErrors } from '@test/loggedErrors';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 
 const LOCKED_TITLE = 'Your notes are locked';
@@ -14,8 +15,6 @@ let services;
 beforeEach(async () => {
   services = await createServicesWithNotes();
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 async function openUnlocked() {
   await renderApp({ url: '/confession', services });
@@ -42,7 +41,7 @@ async function toggleLock() {
 function spyOnCaches() {
   const mount = jest.spyOn(QueryClient.prototype, 'mount');
   return () => {
-    const [queryClient] = mount.mock.contexts;
+    const queryClient = mount.mock.contexts.at(-1);
     const entries = [
       ...queryClient.getQueryCache().getAll(),
       ...queryClient.getMutationCache().getAll(),
@@ -85,7 +84,7 @@ test('unlocks by authentication when the lock setting cannot be read', async () 
 });
 
 test('stays locked when the authenticator throws', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  expectLoggedErrors('Device authentication');
   services.deviceAuthenticator.isAvailable.mockRejectedValue(new Error('No activity'));
   services.deviceAuthenticator.authenticate.mockRejectedValue(new Error('No activity'));
 

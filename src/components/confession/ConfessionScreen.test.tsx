@@ -111,7 +111,7 @@ test('deletes a note after confirmation', async () => {
   expect(await screen.findByText('Start with the prompts')).toBeOnTheScreen();
 });
 
-test('turns off spelling, autofill and the selection menu in the editor', async () => {
+test('turns off spelling and autofill in the editor', async () => {
   await openConfession([]);
 
   await press('Write a note');
@@ -120,8 +120,35 @@ test('turns off spelling, autofill and the selection menu in the editor', async 
     autoCorrect: false,
     spellCheck: false,
     autoComplete: 'off',
-    contextMenuHidden: true,
   });
+});
+
+test('hides the selection menu while the note has text', async () => {
+  await openConfession();
+
+  await press(/I hurried/);
+
+  expect(await screen.findByLabelText('Your note')).toHaveProp('contextMenuHidden', true);
+});
+
+test('keeps the selection menu in an empty note, for Paste', async () => {
+  await openConfession([]);
+
+  await press('Write a note');
+
+  expect(await screen.findByLabelText('Your note')).toHaveProp('contextMenuHidden', false);
+});
+
+test('reports a failed deletion in the editor', async () => {
+  expectLoggedErrors('Writing a confession note');
+  const { confessionStore } = await openConfession();
+  await press(/I hurried/);
+  confessionStore.file.writeError = new Error('database or disk is full');
+
+  await press('Delete');
+  await press('Delete note');
+
+  expect(screen.getByText(/^The note could not be deleted/)).toBeOnTheScreen();
 });
 
 describe('when a write fails', () => {

@@ -18,7 +18,7 @@ export function NoteActions({ noteCount }: { noteCount: number }): ReactElement 
     saveLastConfessionDate(toLocalIsoDate(new Date()));
     showToast({
       text: 'Notes erased. Only today’s date is kept.',
-      action: { label: 'Forget it', onPress: () => saveLastConfessionDate(null) },
+      action: { label: 'Erase date', onPress: () => saveLastConfessionDate(null) },
     });
   });
 

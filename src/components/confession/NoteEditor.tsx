@@ -10,18 +10,19 @@ import { ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeProvider';
-import { type InitialNote, useNoteDraft } from '@/hooks/confession/useNoteDraft';
+import { type InitialNote, type NoteWrite, useNoteDraft } from '@/hooks/confession/useNoteDraft';
 
-const WRITE_FAILURE_TEXT =
-  'Not saved yet. Your words are kept while the app is open. Free some space on the phone and try again.';
+const FAILURE_MESSAGES: Record<NoteWrite, string> = {
+  save: 'Not saved yet. Your words are kept while the app is open. Free some space on the phone and try again.',
+  delete: 'The note could not be deleted. Free some space on the phone and try again.',
+};
 
-// These keep the text out of spelling and autofill services, and remove the selection menu's Share.
+// These keep the text out of spelling and autofill services.
 const PRIVATE_INPUT_PROPS = {
   autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,
   importantForAutofill: 'no',
-  contextMenuHidden: true,
 } as const;
 
 interface NoteEditorProps {
@@ -32,7 +33,7 @@ interface NoteEditorProps {
 export function NoteEditor({ initialNote, isNew }: NoteEditorProps): ReactElement {
   const router = useRouter();
   const { isLargeText } = useTheme();
-  const { text, hasWriteFailed, changeText, saveNote, deleteNote } = useNoteDraft(initialNote);
+  const { text, failedWrite, changeText, saveNote, deleteNote } = useNoteDraft(initialNote);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { prompt } = initialNote;
 
@@ -68,12 +69,14 @@ export function NoteEditor({ initialNote, isNew }: NoteEditorProps): ReactElemen
           label="Your note"
           variant="article"
           multiline
+          // The selection menu offers Share. An empty note has nothing to share, so it keeps Paste.
+          contextMenuHidden={text !== ''}
           autoFocus={isNew}
           placeholder={
             prompt ? 'Add a few words, or save the question alone' : 'A few words are enough'
           }
           hint="Saved as you type, only on this phone."
-          error={hasWriteFailed ? WRITE_FAILURE_TEXT : undefined}
+          error={failedWrite && FAILURE_MESSAGES[failedWrite]}
           value={text}
           onChangeText={changeText}
           style={styles.input}

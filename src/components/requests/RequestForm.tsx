@@ -110,6 +110,8 @@ export function RequestForm({ initialDraft }: { initialDraft: RequestDraft }): R
         counter={`${noteLength} / ${MAX_NOTE_LENGTH}`}
         error={noteLength > MAX_NOTE_LENGTH ? LONG_NOTE_MESSAGE : undefined}
         multiline
+        // Makes iOS scroll the form, not the input, to keep the caret above the keyboard.
+        scrollEnabled={false}
         value={draft.note}
         onChangeText={(note) => updateDraft({ note })}
       />

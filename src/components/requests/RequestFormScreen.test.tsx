@@ -8,6 +8,7 @@ import {
   NAME_FIELD,
   typeText,
 } from '@test/builders/requestsForm';
+import { expectLoggedErrors } from '@test/loggedErrors';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 
 const FORM_URL = '/requests/new';
@@ -153,7 +154,7 @@ test('imports the ticked names of the list that matches the kind', async () => {
 });
 
 test('keeps the form and sends nothing when the request cannot be stored', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  expectLoggedErrors('A mutation');
   const services = await renderApp({ url: FORM_URL });
   await addNamesToSlip('Anna');
   jest.spyOn(services.database, 'runInTransaction').mockRejectedValue(new Error('disk full'));
@@ -163,5 +164,4 @@ test('keeps the form and sends nothing when the request cannot be stored', async
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Remove Anna' })).toBeOnTheScreen();
   expect(listSentBodies(services)).toEqual([]);
-  consoleError.mockRestore();
 });

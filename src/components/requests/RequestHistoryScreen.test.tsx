@@ -5,6 +5,7 @@ import { changeAppState } from '@test/appState';
 import { buildDraft } from '@test/builders/requests';
 import { addNamesToSlip, consentAndSubmit } from '@test/builders/requestsForm';
 import { createFakeServices } from '@test/fakes/services';
+import { expectLoggedErrors } from '@test/loggedErrors';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 
 /** Opens the history with one request, whose first attempts receive `statusCodes`. */
@@ -104,4 +105,43 @@ test('empties the form behind it when that draft is deleted', async () => {
   await press('Back');
 
   expect(await screen.findByText('0 of 20')).toBeOnTheScreen();
+});
+
+test('leaves the form behind it unchanged when another request is deleted', async () => {
+  await renderHistory();
+  await press('New request');
+  await addNamesToSlip('Olga');
+  await press(/I agree/, 'checkbox');
+  await press('History');
+
+  await press('Delete the request for Anna, John');
+  await press('Delete');
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: 'Submit' })).toBeEnabled();
+});
+
+describe('when the status of a request cannot be stored', () => {
+  async function retryOnFullDisk() {
+    expectLoggedErrors('Storing the status of a request');
+    const services = await renderHistory([500]);
+    jest.spyOn(services.database, 'runAsync').mockRejectedValueOnce(new Error('disk full'));
+    await advanceTime(5_000);
+    return services;
+  }
+
+  test('says so', async () => {
+    await retryOnFullDisk();
+
+    expect(screen.getByText(/^The status of your request could not be saved/)).toBeOnTheScreen();
+  });
+
+  test('retries later with the same key', async () => {
+    const services = await retryOnFullDisk();
+
+    await advanceTime(300_000);
+
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+    expect(countDistinctKeys(services)).toBe(1);
+  });
 });

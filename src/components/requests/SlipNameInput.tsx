@@ -7,8 +7,6 @@ import { spacing } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeProvider';
 import { LINE_BREAK } from '@/lib/requests/text';
 
-const SINGLE_LINE_LENGTH = 22;
-
 interface SlipNameInputProps {
   text: string;
   onChange: (text: string) => void;
@@ -16,7 +14,7 @@ interface SlipNameInputProps {
 }
 
 export function SlipNameInput({ text, onChange, onAdd }: SlipNameInputProps): ReactElement {
-  const { isLargeText, textScale } = useTheme();
+  const { isLargeText } = useTheme();
 
   return (
     <View style={styles.row}>
@@ -27,7 +25,8 @@ export function SlipNameInput({ text, onChange, onAdd }: SlipNameInputProps): Re
         value={text}
         // A single-line input replaces the line breaks of a pasted list with spaces.
         multiline
-        numberOfLines={text.length * textScale > SINGLE_LINE_LENGTH ? 3 : 1}
+        // Makes iOS scroll the form, not the input, to keep the caret above the keyboard.
+        scrollEnabled={false}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"

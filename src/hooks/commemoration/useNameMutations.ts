@@ -23,9 +23,6 @@ import { NAME_LISTS_QUERY_KEY } from './useNameLists';
 
 type NameMutation<Variables> = UseMutationResult<void, Error, Variables>;
 
-// The editor is a modal, which hides toasts.
-const EDITOR_META = { showsOwnError: true };
-
 function useNameMutation<Variables>(
   options: UseMutationOptions<void, Error, Variables>,
 ): NameMutation<Variables> {
@@ -53,16 +50,23 @@ export function useSaveName(entry: CommemorationName | undefined): NameMutation<
   return useNameMutation({
     mutationFn: (details) =>
       entry ? updateName(database, entry, details) : addNames(database, [details]),
-    meta: EDITOR_META,
+    // The editor is a modal, which hides toasts.
+    meta: { showsOwnError: true },
   });
 }
 
-/** Offers Undo in a toast. */
+/** Offers Undo in a toast, and again when Undo fails: the toast holds the entry's only copy. */
 export function useDeleteName(): NameMutation<CommemorationName> {
   const { database } = useServices();
   const showToast = useShowToast();
   const { mutate: restoreEntry } = useNameMutation<CommemorationName>({
     mutationFn: (entry) => restoreName(database, entry),
+    meta: { showsOwnError: true },
+    onError: (_, entry): void =>
+      showToast({
+        text: `${entry.name} could not be put back. Check that the phone has free space.`,
+        action: { label: 'Retry', onPress: () => restoreEntry(entry) },
+      }),
   });
 
   return useNameMutation({

@@ -6,9 +6,12 @@ import type { ListedNote } from '@/lib/services/confessionStore';
 
 export type InitialNote = Omit<ListedNote, 'updatedAt'>;
 
+export type NoteWrite = 'save' | 'delete';
+
 interface NoteDraft {
   text: string;
-  hasWriteFailed: boolean;
+  /** Undefined when the last write succeeded. */
+  failedWrite: NoteWrite | undefined;
   changeText: (text: string) => void;
   /** Also keeps a prompt that has no text under it. Resolves to false when the write fails. */
   saveNote: () => Promise<boolean>;
@@ -23,23 +26,25 @@ interface NoteDraft {
 export function useNoteDraft(initialNote: InitialNote): NoteDraft {
   const { confessionStore } = useServices();
   const [text, setText] = useState(initialNote.text);
-  const [hasWriteFailed, setHasWriteFailed] = useState(!initialNote.isSaved);
+  const [failedWrite, setFailedWrite] = useState<NoteWrite | undefined>(
+    initialNote.isSaved ? undefined : 'save',
+  );
   const { id, prompt, createdAt } = initialNote;
 
-  async function trackWrite(write: Promise<void>): Promise<boolean> {
+  async function trackWrite(type: NoteWrite, write: Promise<void>): Promise<boolean> {
     try {
       await write;
-      setHasWriteFailed(false);
+      setFailedWrite(undefined);
       return true;
     } catch (error) {
       logError('Writing a confession note', error);
-      setHasWriteFailed(true);
+      setFailedWrite(type);
       return false;
     }
   }
 
   function deleteNote(): Promise<boolean> {
-    return trackWrite(confessionStore.deleteNote(id));
+    return trackWrite('delete', confessionStore.deleteNote(id));
   }
 
   function storeText(newText: string): Promise<boolean> {
@@ -48,13 +53,14 @@ export function useNoteDraft(initialNote: InitialNote): NoteDraft {
     }
     const updatedAt = new Date().toISOString();
     return trackWrite(
+      'save',
       confessionStore.saveNote({ id, prompt, text: newText, createdAt, updatedAt }),
     );
   }
 
   return {
     text,
-    hasWriteFailed,
+    failedWrite,
     changeText(newText) {
       setText(newText);
       void storeText(newText);

@@ -17,12 +17,16 @@ export function useInitialDraft(source: DraftSource): UseQueryResult<RequestDraf
   });
 }
 
-/** Call the result when a draft is deleted or submitted: a form lower in the stack may show it. */
-export function useReloadForms(): () => void {
+/** The result reloads the forms lower in the stack that show a deleted or submitted draft. */
+export function useReloadForms(): (draftId: string) => void {
   const queryClient = useQueryClient();
-  return () =>
+  return (draftId) =>
     logRejection(
       'Reloading the form',
-      queryClient.invalidateQueries({ queryKey: INITIAL_DRAFT_QUERY_KEY }),
+      queryClient.invalidateQueries({
+        queryKey: INITIAL_DRAFT_QUERY_KEY,
+        predicate: ({ queryKey }) =>
+          queryClient.getQueryData<RequestDraft>(queryKey)?.id === draftId,
+      }),
     );
 }

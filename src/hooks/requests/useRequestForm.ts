@@ -63,7 +63,7 @@ export function useRequestForm(initialDraft: RequestDraft): RequestForm {
         submission.mutate(completeDraft, {
           onSuccess() {
             onStored();
-            reloadForms();
+            reloadForms(draft.id);
           },
         });
       }

@@ -65,12 +65,7 @@ export function useOpenNewDraft(
   openForm: (draftId: string) => void,
 ): RequestMutation<DraftReplacement> {
   return useRequestMutation<DraftReplacement>(
-    async (database, { draft, replacedId }) => {
-      await saveDraft(database, draft);
-      if (replacedId) {
-        await deleteRequest(database, replacedId);
-      }
-    },
+    (database, { draft, replacedId }) => saveDraft(database, draft, replacedId),
     ({ draft }) => openForm(draft.id),
   );
 }

@@ -7,7 +7,7 @@ import { findLatestDraft, findRequest } from './repository';
 import type { RequestDraft } from './types';
 
 export interface DraftSource {
-  /** Opens this draft; an unused id starts an empty one. */
+  /** Opens this draft; any other id starts an empty one. */
   draftId?: string;
   /** Starts a repose request for this entry of the commemoration list. */
   departedId?: string;
@@ -20,10 +20,8 @@ export async function openDraft(
 ): Promise<RequestDraft> {
   if (draftId) {
     const request = await findRequest(database, draftId);
-    if (!request) {
-      return { ...createDraft(), id: draftId };
-    }
-    return request.status === 'draft' ? request : createDraft();
+    // An unknown id is not reused: it may have been the Idempotency-Key of a deleted request.
+    return request?.status === 'draft' ? request : createDraft();
   }
   if (departedId) {
     const entries = (await listNames(database)).departed.filter(({ id }) => id === departedId);

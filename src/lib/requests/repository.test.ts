@@ -44,3 +44,14 @@ test('queues 45 names as slips of 20, 20 and 5, in order', async () => {
     names.slice(40),
   ]);
 });
+
+test('keeps the replaced request when its replacement cannot be stored', async () => {
+  const database = await createTestDatabase();
+  const request = buildDraft();
+  await submitDraft(database, request);
+  const invalidDraft = buildDraft({ kind: 'unknown' });
+
+  await expect(saveDraft(database, invalidDraft, request.id)).rejects.toThrow('CHECK');
+
+  expect(await listRequests(database)).toMatchObject([{ id: request.id }]);
+});

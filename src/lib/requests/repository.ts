@@ -103,9 +103,16 @@ function replaceDraft(
   });
 }
 
-/** An empty draft is deleted. */
-export function saveDraft(database: Database, draft: RequestDraft): Promise<void> {
+/** An empty draft is deleted. The request `replacedId` is deleted in the same transaction. */
+export function saveDraft(
+  database: Database,
+  draft: RequestDraft,
+  replacedId?: string,
+): Promise<void> {
   return replaceDraft(database, draft.id, async (transaction) => {
+    if (replacedId) {
+      await deleteRequest(transaction, replacedId);
+    }
     if (!isDraftEmpty(draft)) {
       await insertRequest(transaction, draft, 'draft', draft.id);
     }

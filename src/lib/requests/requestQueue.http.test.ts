@@ -29,10 +29,11 @@ async function startQueue(behavior, timeoutMs = 60_000) {
   await server.setBehavior(behavior);
   const database = await createTestDatabase();
   const apiClient = createApiClient({ baseUrl: server.url, fetch: nodeFetch, timeoutMs });
-  const queue = createRequestQueue(
-    { apiClient, database, networkMonitor: createFakeNetworkMonitor() },
-    () => {},
-  );
+  const queue = createRequestQueue({
+    apiClient,
+    database,
+    networkMonitor: createFakeNetworkMonitor(),
+  });
   stopQueue = queue.start();
   await queue.sendDueRequests();
   const { id } = buildDraft();

@@ -27,7 +27,7 @@ async function startQueue(submitRequest, { isOnline = true } = {}) {
   const draft = buildDraft();
   await submitDraft(services.database, draft);
   services.networkMonitor.setOnline(isOnline);
-  const queue = createRequestQueue(services, () => {});
+  const queue = createRequestQueue(services);
   const stopQueue = queue.start();
   await jest.advanceTimersByTimeAsync(0);
   return {
@@ -95,7 +95,7 @@ test('sends again with the same key after the app is killed during a send', asyn
   stopQueue();
   services.apiClient.submitRequest.mockResolvedValue({ statusCode: 204 });
 
-  createRequestQueue(services, () => {}).start();
+  createRequestQueue(services).start();
   await jest.advanceTimersByTimeAsync(0);
 
   const { id, status } = await getRequest();
@@ -119,7 +119,7 @@ async function createSimulation() {
     if (serverMode === 'loseResponse') throw new TypeError('Connection reset');
     return serverMode === 'hang' ? new Promise(() => {}) : { statusCode: 204 };
   });
-  let queue = createRequestQueue(services, () => {});
+  let queue = createRequestQueue(services);
   let stopQueue = queue.start();
 
   const handlers = {
@@ -137,7 +137,7 @@ async function createSimulation() {
     },
     restart() {
       stopQueue();
-      queue = createRequestQueue(services, () => {});
+      queue = createRequestQueue(services);
       stopQueue = queue.start();
     },
     disconnect: () => services.networkMonitor.setOnline(false),

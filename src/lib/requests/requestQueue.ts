@@ -1,5 +1,5 @@
 import { createTaskQueue } from '@/lib/createTaskQueue';
-import { logRejection } from '@/lib/logError';
+import { logError, logRejection } from '@/lib/logError';
 import type { Services } from '@/lib/services/services';
 
 import { MAX_ATTEMPT_COUNT } from './limits';
@@ -12,6 +12,13 @@ const BACKOFF_FACTOR = 4;
 const MAX_RETRY_DELAY_MS = 300_000;
 
 type QueueServices = Pick<Services, 'apiClient' | 'database' | 'networkMonitor'>;
+
+interface QueueListeners {
+  /** Called after each attempt. */
+  onChange?: () => void;
+  /** Called when the result of an attempt cannot be stored. The request stays queued. */
+  onWriteError?: () => void;
+}
 
 export interface RequestQueue {
   /** Sends now and on every reconnection, until the returned function is called. */
@@ -33,7 +40,7 @@ function getRetryDelayMs(failedAttemptCount: number, retryAfterSec = 0): number 
  */
 export function createRequestQueue(
   { apiClient, database, networkMonitor }: QueueServices,
-  onChange: () => void,
+  { onChange, onWriteError }: QueueListeners = {},
 ): RequestQueue {
   const enqueueTask = createTaskQueue();
   const backoffTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -45,6 +52,16 @@ export function createRequestQueue(
     backoffTimers.clear();
   }
 
+  function startBackoff(id: string, delayMs: number): void {
+    const endBackoff = (): void => {
+      backoffTimers.delete(id);
+      logRejection('Retrying a request', sendDueRequests());
+    };
+    if (isStarted) {
+      backoffTimers.set(id, setTimeout(endBackoff, delayMs));
+    }
+  }
+
   async function handleRetryableFailure(
     { id, attemptCount }: PrayerRequest,
     retryAfterSec?: number,
@@ -53,14 +70,7 @@ export function createRequestQueue(
       return recordFailedAttempt(database, id, 'failed');
     }
     await recordFailedAttempt(database, id, 'queued');
-    if (isStarted) {
-      const endBackoff = (): void => {
-        backoffTimers.delete(id);
-        logRejection('Retrying a request', sendDueRequests());
-      };
-      const delayMs = getRetryDelayMs(attemptCount + 1, retryAfterSec);
-      backoffTimers.set(id, setTimeout(endBackoff, delayMs));
-    }
+    startBackoff(id, getRetryDelayMs(attemptCount + 1, retryAfterSec));
   }
 
   async function sendRequest(request: PrayerRequest): Promise<void> {
@@ -97,8 +107,12 @@ export function createRequestQueue(
         if (!request || !isStarted || !networkMonitor.isOnline()) {
           return;
         }
-        await sendRequest(request);
-        onChange();
+        await sendRequest(request).catch((error: unknown) => {
+          logError('Storing the status of a request', error);
+          startBackoff(request.id, MAX_RETRY_DELAY_MS);
+          onWriteError?.();
+        });
+        onChange?.();
       }
     });
   }
