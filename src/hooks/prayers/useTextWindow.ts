@@ -57,6 +57,13 @@ export function useTextWindow(
     return blockOffset + (rowOffsets.current.get(index) ?? Infinity) <= offset;
   }
 
+  function findRowAt(offset: number): number {
+    // Only the block at `offset` is scanned: rows just prepended may not be measured yet.
+    let index = offset < earlierHeight.current ? 0 : anchorIndex;
+    while (isRowAbove(index + 1, offset)) index += 1;
+    return index;
+  }
+
   function mountMoreRows(): void {
     const heightAhead = earlierHeight.current + laterHeight.current - scrollOffset.current;
     if (endIndex < rowCount && heightAhead < windowHeight * SCREENS_MOUNTED_AHEAD) {
@@ -89,9 +96,10 @@ export function useTextWindow(
       scrollOffset.current = offset;
       // The scroll event that prepending causes can arrive before the block's layout event.
       if (startIndex < anchorIndex && earlierHeight.current === 0) return;
-      let firstIndex = startIndex;
-      while (isRowAbove(firstIndex + 1, offset + MIN_VISIBLE_HEIGHT)) firstIndex += 1;
-      onPositionChange(firstIndex, isRowAbove(rowCount - 1, offset + layoutMeasurement.height));
+      onPositionChange(
+        findRowAt(offset + MIN_VISIBLE_HEIGHT),
+        isRowAbove(rowCount - 1, offset + layoutMeasurement.height),
+      );
       mountMoreRows();
     },
   };
