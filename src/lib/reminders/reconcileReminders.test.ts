@@ -62,6 +62,28 @@ test('schedules the later reminders when one is rejected', async () => {
   expect([...notifier.pending.keys()]).toEqual(['prayer-evening']);
 });
 
+describe('a launch ten minutes after an undelivered 08:00 alarm', () => {
+  beforeEach(async () => {
+    const sources = {
+      morningAlert: true,
+      morningTime: '08:00',
+      feastAlerts: true,
+      feasts: [buildFixedFeast('late', 2, 1)],
+    };
+    await reconcile(sources);
+    jest.setSystemTime(new Date('2027-02-01T08:10'));
+    await reconcile(sources);
+  });
+
+  test('leaves the feast reminder pending', () => {
+    expect(notifier.pending.has('feast-2027-02-01-late')).toBe(true);
+  });
+
+  test('schedules the prayer for the next day', () => {
+    expect(notifier.pending.get('prayer-morning').when).toEqual(new Date('2027-02-02T08:00'));
+  });
+});
+
 test.each(['UTC', 'America/New_York', 'Europe/Athens', 'Pacific/Tongatapu'])(
   'in %s a launch after the phone was off for two days leaves no missed reminder to fire',
   async (timeZone) => {
