@@ -13,6 +13,20 @@ test.each([
 });
 
 test.each([
+  ['2025-04-07', 'Repose of St Tikhon, Patriarch of Moscow'],
+  ['2025-10-06', 'Glorification of St Innocent, Apostle to America'],
+])('in the revised Julian style the principal feast of %s is %s', (date, expected) => {
+  expect(getCalendarDay(date, 'revised_julian').feasts[0]).toBe(expected);
+});
+
+test("in the Julian style a recent saint's feast follows that of the church date", () => {
+  expect(getCalendarDay('2025-10-09', 'julian').feasts).toEqual([
+    'Repose of the Apostle and Evangelist John the Theologian',
+    'Glorification of St Tikhon, Patriarch of Moscow',
+  ]);
+});
+
+test.each([
   [2024, '2024-02-29'],
   [2025, '2025-02-28'],
 ])('St John Cassian is kept once in %i, on %s', (year, expectedDate) => {
@@ -41,6 +55,7 @@ test('a great feast is named before the day of the paschal cycle', () => {
   expect(getCalendarDay('2026-04-07', 'julian').feasts).toEqual([
     'Annunciation of the Most Holy Theotokos',
     'Great and Holy Tuesday',
+    'Repose of St Tikhon, Patriarch of Moscow',
   ]);
 });
 

@@ -221,6 +221,7 @@ export const AUGUST: CommemorationsByDate = {
     saints: [
       'Translation of the relics of St Alexander Nevsky',
       'Sts Alexander, John and Paul, Patriarchs of Constantinople',
+      'St Alexander of Svir',
       'St Fantinus of Calabria',
       'Synaxis of the Serbian Hierarchs',
     ],

@@ -3,6 +3,7 @@ import type { CommemorationsByDate } from '../types';
 export const FEBRUARY: CommemorationsByDate = {
   '02-01': {
     rank: 2,
+    feasts: ['Forefeast of the Meeting'],
     saints: [
       'Martyr Tryphon',
       'Martyrs Perpetua, Felicity and their companions',

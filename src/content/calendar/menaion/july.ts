@@ -32,7 +32,6 @@ export const JULY: CommemorationsByDate = {
     saints: [
       'Finding of the relics of St Sergius of Radonezh',
       'St Athanasius of Mount Athos',
-      'New Martyrs Grand Duchess Elizabeth and Nun Barbara',
       'St Lampadus the Wonderworker',
     ],
     readings: { 'Sts Sergius and Athanasius': ['Galatians 5:22-6:2', 'Luke 6:17-23'] },
@@ -116,7 +115,6 @@ export const JULY: CommemorationsByDate = {
     rank: 5,
     fastException: 'fish',
     feasts: ['Prophet Elijah'],
-    saints: ['New Martyrs Maria Skobtsova, Dimitri Klepinin and their companions'],
     readings: { 'Prophet Elijah': ['James 5:10-20', 'Luke 4:22-30'] },
   },
   '07-21': { saints: ['Prophet Ezekiel', 'Sts Simeon, Fool for Christ, and John of Emesa'] },
@@ -169,6 +167,7 @@ export const JULY: CommemorationsByDate = {
   },
   '07-28': {
     saints: [
+      'Smolensk Icon of the Theotokos',
       'Apostles Prochorus, Nicanor, Timon and Parmenas of the Seventy',
       'St Paul of Xeropotamou',
       'St Irene of Chrysovalantou',

@@ -139,7 +139,7 @@ export const MARCH: CommemorationsByDate = {
     fastException: 'oil',
     feasts: ['Synaxis of the Archangel Gabriel', 'Leavetaking of the Annunciation'],
     saints: ['Twenty-six Martyrs of the Crimea'],
-    readings: { Theotokos: ['Hebrews 2:11-18', 'Luke 1:24-38'] },
+    readings: { Annunciation: ['Hebrews 2:11-18', 'Luke 1:24-38'] },
   },
   '03-27': { saints: ['Martyr Matrona of Thessalonica'] },
   '03-28': { saints: ['St Hilarion the New', 'St Stephen the Wonderworker'] },

@@ -140,6 +140,7 @@ export const NOVEMBER: CommemorationsByDate = {
     rank: 3,
     feasts: ['St Alexander Nevsky'],
     saints: [
+      'St Metrophanes, Bishop of Voronezh',
       'St Amphilochius, Bishop of Iconium',
       'St Gregory, Bishop of Agrigentum',
       'St Columban of Luxeuil',
@@ -168,7 +169,14 @@ export const NOVEMBER: CommemorationsByDate = {
       'St Nikon the Preacher of Repentance',
     ],
   },
-  '11-27': { rank: 2, saints: ['Great Martyr James the Persian', 'St James, Bishop of Rostov'] },
+  '11-27': {
+    rank: 2,
+    saints: [
+      'Icon of the Theotokos "Of the Sign"',
+      'Great Martyr James the Persian',
+      'St James, Bishop of Rostov',
+    ],
+  },
   '11-28': {
     rank: 2,
     saints: [

@@ -71,6 +71,7 @@ export const OCTOBER: CommemorationsByDate = {
   '10-10': {
     saints: [
       'Martyrs Eulampius and Eulampia and their 200 companions',
+      'St Ambrose of Optina',
       'St Bassian of Constantinople',
       'Blessed Andrew of Totma, Fool for Christ',
     ],
@@ -86,6 +87,7 @@ export const OCTOBER: CommemorationsByDate = {
   '10-12': { saints: ['Martyrs Probus, Tarachus and Andronicus', 'St Simeon the New Theologian'] },
   '10-13': {
     saints: [
+      'Iveron Icon of the Theotokos',
       'Martyrs Carpus, Papylus, Agathodorus and Agathonica',
       'Martyr Benjamin the Deacon',
       'Martyr Florentius of Thessalonica',
@@ -145,7 +147,12 @@ export const OCTOBER: CommemorationsByDate = {
     ],
   },
   '10-22': {
-    saints: ['St Abercius, Equal of the Apostles', 'Seven Sleepers of Ephesus', 'St Lot of Egypt'],
+    saints: [
+      'Kazan Icon of the Theotokos',
+      'St Abercius, Equal of the Apostles',
+      'Seven Sleepers of Ephesus',
+      'St Lot of Egypt',
+    ],
   },
   '10-23': {
     rank: 3,
@@ -153,7 +160,9 @@ export const OCTOBER: CommemorationsByDate = {
     saints: ['St Ignatius, Patriarch of Constantinople', 'St Macarius the Roman'],
     readings: { 'St James': ['Galatians 1:11-19', 'Matthew 13:54-58'] },
   },
-  '10-24': { saints: ['Martyr Arethas and his companions'] },
+  '10-24': {
+    saints: ['Martyr Arethas and his companions', 'Icon of the Theotokos "Joy of All Who Sorrow"'],
+  },
   '10-25': { saints: ['Martyrs Marcian and Martyrius the Notaries', 'Righteous Tabitha of Joppa'] },
   '10-26': {
     rank: 4,
@@ -175,6 +184,7 @@ export const OCTOBER: CommemorationsByDate = {
     rank: 3,
     saints: [
       'Martyrs Terence and Neonilla and their children',
+      'Great Martyr Paraskeva of Iconium',
       'Repose of St Job of Pochaev',
       'St Demetrius, Metropolitan of Rostov',
       'St Arsenius, Archbishop of Serbia',

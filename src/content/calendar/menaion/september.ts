@@ -100,7 +100,10 @@ export const SEPTEMBER: CommemorationsByDate = {
   '09-13': {
     rank: 3,
     fastException: 'oil',
-    feasts: ['Dedication of the Church of the Resurrection in Jerusalem'],
+    feasts: [
+      'Dedication of the Church of the Resurrection in Jerusalem',
+      'Forefeast of the Elevation',
+    ],
     saints: [
       'Hieromartyr Cornelius the Centurion',
       'Great Martyr Ketevan, Queen of Georgia',
@@ -185,9 +188,11 @@ export const SEPTEMBER: CommemorationsByDate = {
     fastException: 'fish',
     saints: [
       'First Martyr Thecla, Equal of the Apostles',
+      'New Martyrs Juvenaly and Peter the Aleut of Alaska',
       'St Coprius of Palestine',
       'St Stephen the First-crowned, King of Serbia',
     ],
+    readings: { 'Martyrs of Alaska': ['Romans 8:28-39', 'Luke 21:12-19'] },
   },
   '09-25': {
     rank: 4,
