@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ScreenWithTabBar } from '@/components/navigation/ScreenWithTabBar';
 import { AppText } from '@/components/ui/AppText';
@@ -7,18 +8,19 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { maxTextScales } from '@/constants/typography';
+import { useTheme } from '@/context/ThemeProvider';
 import { useCalendarDay } from '@/hooks/calendar/useCalendarDays';
 import { useCalendarStyle } from '@/hooks/feed/useFeed';
 import { useToday } from '@/hooks/useToday';
 import {
   addDaysToDate,
-  getDateParts,
   type IsoDate,
   isSupportedDate,
   MAX_YEAR,
   MIN_YEAR,
 } from '@/lib/calendar/dates';
-import { formatDayMonth, formatDayMonthYear, formatWeekday } from '@/lib/calendar/formatDate';
+import { formatDayTitle } from '@/lib/calendar/formatDate';
 
 import { DayFastCard } from './DayFastCard';
 import { DayFeastCard } from './DayFeastCard';
@@ -27,29 +29,31 @@ import { DaySaints } from './DaySaints';
 
 const CALENDAR_STYLE_NAMES = { julian: 'old (Julian)', revised_julian: 'new (revised Julian)' };
 
-/** The number of characters that fit on one line of the top bar. */
-const MAX_TITLE_LENGTH = 20;
+/** The width of the top bar's three buttons and its spacing. */
+const BAR_CONTROLS_WIDTH = 164;
+/** The average width of a character of the top bar's title, at 100% text. */
+const TITLE_CHARACTER_WIDTH = 11;
 
-/** "Friday 25 April" or "Wed 24 September", with the year when it is not that of `today`. */
-function formatBarTitle(date: IsoDate, today: IsoDate): string {
-  const isCurrentYear = getDateParts(date).year === getDateParts(today).year;
-  const dateText = isCurrentYear ? formatDayMonth(date) : formatDayMonthYear(date);
-  const weekday = formatWeekday(date);
-  const fullTitle = `${weekday} ${dateText}`;
-  return fullTitle.length <= MAX_TITLE_LENGTH ? fullTitle : `${weekday.slice(0, 3)} ${dateText}`;
+/** The title of `date` in the longest form that fits on one line of the top bar. */
+function useBarTitle(date: IsoDate): string {
+  const today = useToday();
+  const { width } = useWindowDimensions();
+  const titleScale = Math.min(useTheme().textScale, maxTextScales.tab);
+  const maxLength = (width - BAR_CONTROLS_WIDTH) / (TITLE_CHARACTER_WIDTH * titleScale);
+  return formatDayTitle(date, today, maxLength);
 }
 
 function DayDetail({ date }: { date: IsoDate }): ReactElement {
   const router = useRouter();
   const day = useCalendarDay(date);
   const calendarStyle = useCalendarStyle();
-  const today = useToday();
+  const title = useBarTitle(date);
   const previousDate = addDaysToDate(date, -1);
   const nextDate = addDaysToDate(date, 1);
 
   return (
     <ScreenWithTabBar activeTab="calendar">
-      <TopBar title={formatBarTitle(date, today)}>
+      <TopBar title={title}>
         <IconButton
           icon="chevron-left"
           label="Previous day"

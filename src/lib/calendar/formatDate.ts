@@ -55,3 +55,20 @@ export function formatWeekdayDayMonth(date: IsoDate): string {
 export function formatDayMonthYear(date: IsoDate): string {
   return `${formatDayMonth(date)} ${getDateParts(date).year}`;
 }
+
+/**
+ * "Wednesday 24 September", "Wed 24 September" or "Wed 24 Sep": the first within `maxLength`
+ * characters, or else the last. The year is added when it is not that of `today`.
+ */
+export function formatDayTitle(date: IsoDate, today: IsoDate, maxLength: number): string {
+  const { year, month, day } = getDateParts(date);
+  const yearSuffix = year === getDateParts(today).year ? '' : ` ${year}`;
+  const shortWeekday = formatWeekday(date).slice(0, 3);
+  const titles = [formatWeekday(date), shortWeekday].map(
+    (weekday) => `${weekday} ${formatDayMonth(date)}${yearSuffix}`,
+  );
+  return (
+    titles.find((title) => title.length <= maxLength) ??
+    `${shortWeekday} ${day} ${formatShortMonth(month)}${yearSuffix}`
+  );
+}
