@@ -33,6 +33,13 @@ function answerWith(body) {
   };
 }
 
+function answerWithInvalidFeed(body) {
+  return async (services) => {
+    await answerWith(body)(services);
+    expectLoggedErrors('Query feedRefresh');
+  };
+}
+
 async function corruptCache(services) {
   await services.fileStore.writeText(FEED_CACHE_PATH, FEED_TEXT.slice(0, 100));
   expectLoggedErrors('Reading the feed cache');
@@ -52,8 +59,11 @@ async function openScreen(url) {
 }
 
 describe.each([
-  ['a truncated feed', answerWith(FEED_TEXT.slice(0, 5000))],
-  ['the page of a captive portal', answerWith('<html><body>Log in to Wi-Fi</body></html>')],
+  ['a truncated feed', answerWithInvalidFeed(FEED_TEXT.slice(0, 5000))],
+  [
+    'the page of a captive portal',
+    answerWithInvalidFeed('<html><body>Log in to Wi-Fi</body></html>'),
+  ],
   ['a feed with unknown fields and values', answerWith(UNKNOWN_VALUES_TEXT)],
   ['a corrupt cache file', corruptCache],
 ])('after %s', (_name, injectFault) => {

@@ -8,6 +8,7 @@ import { createPreviewDeviceAuthenticator } from './deviceAuthenticator';
 import { createPreviewFileStore } from './fileStore';
 import { createPreviewImageCache } from './imageCache';
 import { createPreviewLinkOpener } from './linkOpener';
+import { createPreviewNativeAppearance } from './nativeAppearance';
 import { createPreviewNetworkMonitor } from './networkMonitor';
 import { createPreviewNotifier } from './notifier';
 import { PreviewPhotoPager } from './PhotoPager';
@@ -25,6 +26,7 @@ export function createPreviewServices(): Services {
     fileStore: createPreviewFileStore(),
     imageCache: createPreviewImageCache(),
     linkOpener: createPreviewLinkOpener(),
+    nativeAppearance: createPreviewNativeAppearance(),
     networkMonitor: createPreviewNetworkMonitor(),
     notifier: createPreviewNotifier(),
     screenCaptureBlocker: createPreviewScreenCaptureBlocker(),

@@ -1,10 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { lightColors, nightColors, type Palette } from '@/constants/colors';
 import { maxTextScales, STACKED_LAYOUT_SCALE } from '@/constants/typography';
+import type { Settings } from '@/lib/settings/settings';
 
-import { useSettings } from './SettingsProvider';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface Theme {
   colors: Palette;
@@ -28,11 +29,14 @@ function createTheme(isNight: boolean, fontScale: number, systemFontScale: numbe
   };
 }
 
-// The default serves the root error screen, which renders outside the providers.
-const ThemeContext = createContext<Theme>(createTheme(false, 1, 1));
+const ThemeContext = createContext<Theme | null>(null);
 
-export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const { theme: themeSetting, fontScale } = useSettings().settings;
+interface ThemeProviderProps extends PropsWithChildren {
+  settings: Pick<Settings, 'theme' | 'fontScale'>;
+}
+
+export function ThemeProvider({ settings, children }: ThemeProviderProps): ReactElement {
+  const { theme: themeSetting, fontScale } = settings;
   const systemScheme = useColorScheme();
   const systemFontScale = useWindowDimensions().fontScale;
   const isNight = themeSetting === 'system' ? systemScheme === 'dark' : themeSetting === 'night';
@@ -53,5 +57,5 @@ export function NightSurface({ children }: PropsWithChildren): ReactElement {
 }
 
 export function useTheme(): Theme {
-  return use(ThemeContext);
+  return useRequiredContext(ThemeContext, 'ThemeProvider');
 }

@@ -8,7 +8,7 @@ import {
 } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeProvider';
 
-export interface ScaledText {
+interface ScaledText {
   style: TextStyle & { fontSize: number; lineHeight: number };
   /** Caps the system's scale, which React Native applies on top of `style`. */
   maxFontSizeMultiplier: number;

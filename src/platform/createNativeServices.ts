@@ -8,6 +8,7 @@ import { createDeviceAuthenticator } from './deviceAuthenticator';
 import { createFileStore } from './fileStore';
 import { createImageCache } from './imageCache';
 import { createLinkOpener } from './linkOpener';
+import { createNativeAppearance } from './nativeAppearance';
 import { createNetworkMonitor } from './networkMonitor';
 import { createNotifier } from './notifier';
 import { PhotoPager } from './PhotoPager';
@@ -25,6 +26,7 @@ export function createNativeServices(): Services {
     fileStore: createFileStore(),
     imageCache: createImageCache(),
     linkOpener: createLinkOpener(),
+    nativeAppearance: createNativeAppearance(),
     networkMonitor: createNetworkMonitor(),
     notifier: createNotifier(),
     screenCaptureBlocker: createScreenCaptureBlocker(),

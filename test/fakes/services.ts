@@ -31,6 +31,7 @@ export async function createFakeServices({ feed = buildFeed(), isOnline = true }
       openInApp: jest.fn(async () => {}),
       openMap: jest.fn(async () => {}),
     },
+    nativeAppearance: { setTheme: jest.fn() },
     networkMonitor,
     notifier: createFakeNotifier(),
     screenCaptureBlocker: createFakeScreenCaptureBlocker(),

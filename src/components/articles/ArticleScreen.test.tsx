@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { changeAppState } from '@test/appState';
 import { buildArticle } from '@test/builders/article';
@@ -24,6 +24,30 @@ test('shows an inline image from its saved file after a restart offline', async 
   expect(screen.getByLabelText('The gate').props.source).toEqual([
     { uri: 'file:///no-backup/images/_media_gate.jpg' },
   ]);
+});
+
+test('loads a failed image again when the connection returns', async () => {
+  const services = await openArticle({ body: '![The gate](/media/gate.jpg)' });
+  await setOnline(services, false);
+  fireEvent(screen.getByLabelText('The gate'), 'error', { nativeEvent: { error: 'Offline' } });
+  expect(screen.getByLabelText('The picture did not load')).toBeOnTheScreen();
+
+  await setOnline(services, true);
+
+  expect(screen.getByLabelText('The gate')).toBeOnTheScreen();
+});
+
+test('does not use the server URL of a saved image while the files are listed', async () => {
+  const services = await openArticle({
+    body: '![The gate](/media/gate.jpg)',
+    images: ['/media/gate.jpg'],
+  });
+  services.fileStore.listFiles = () => new Promise(() => {});
+
+  screen.unmount();
+  await renderApp({ url: '/articles/history', services });
+
+  expect(screen.queryByLabelText('The gate')).toBeNull();
 });
 
 test('replaces a cached article when a newer feed arrives', async () => {

@@ -2,11 +2,13 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildEmptyFeed } from '@test/builders/feed';
 import { createFakeServices } from '@test/fakes/services';
+import { expectLoggedErrors } from '@test/loggedErrors';
 import { advanceTime, press, renderApp, setOnline } from '@test/renderApp';
 
 async function launchWithUnreachableServer() {
   const services = await createFakeServices();
   services.apiClient.fetchFeed.mockRejectedValueOnce(new TypeError('Network request failed'));
+  expectLoggedErrors('Query feedRefresh');
   return renderApp({ url: '/monastery', services });
 }
 
@@ -22,6 +24,15 @@ test('lists the articles after a successful Retry', async () => {
   await press('Retry');
 
   expect(screen.getByText('Miracles and healings')).toBeOnTheScreen();
+});
+
+test('keeps the retry state on screen while a Retry runs', async () => {
+  const { apiClient } = await launchWithUnreachableServer();
+  apiClient.fetchFeed.mockReturnValue(new Promise(() => {}));
+
+  await press('Retry');
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeBusy();
 });
 
 test('loads the feed when the connection returns', async () => {

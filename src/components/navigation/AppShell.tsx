@@ -10,6 +10,8 @@ import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { Toast } from '@/components/ui/Toast';
 import { fontFiles } from '@/constants/fonts';
 import { AppProviders } from '@/context/AppProviders';
+import { useServices } from '@/context/ServicesContext';
+import { useSettings } from '@/context/SettingsProvider';
 import { useTheme } from '@/context/ThemeProvider';
 import { useFeedSync } from '@/hooks/feed/useFeedSync';
 import { logError, logRejection } from '@/lib/logError';
@@ -24,12 +26,15 @@ function FeedSync(): null {
 
 function RootNavigator(): ReactElement {
   const { colors, isNight } = useTheme();
+  const { nativeAppearance } = useServices();
+  const { theme } = useSettings().settings;
 
-  useEffect(hideSplashScreen, []);
+  useEffect(() => nativeAppearance.setTheme(theme), [nativeAppearance, theme]);
   useEffect(() => {
     // The native root view shows during transitions and behind the keyboard.
     logRejection('Setting the root background', setBackgroundColorAsync(colors.background));
   }, [colors.background]);
+  useEffect(hideSplashScreen, []);
 
   return (
     <GestureHandlerRootView>

@@ -11,7 +11,11 @@ export function LibraryThemes({ children }: PropsWithChildren): ReactElement {
 
   const paperTheme = useMemo(() => {
     const aliases = { error: colors.rubric, outlineVariant: colors.divider };
-    return { ...PaperBaseTheme, dark: isNight, colors: { ...PaperBaseTheme.colors, ...colors, ...aliases } };
+    return {
+      ...PaperBaseTheme,
+      dark: isNight,
+      colors: { ...PaperBaseTheme.colors, ...colors, ...aliases },
+    };
   }, [colors, isNight]);
 
   const navigationTheme = useMemo(() => {

@@ -1,4 +1,4 @@
-import { type Href, useRouter } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeProvider';
+import { useOpenTab } from '@/hooks/useOpenTab';
 
 const TABS: { routeName: string; href: Href; label: string; icon: IconName }[] = [
   { routeName: 'index', href: '/', label: 'Home', icon: 'home-variant-outline' },
@@ -27,15 +28,7 @@ const TABS: { routeName: string; href: Href; label: string; icon: IconName }[] =
 export function TabBar({ activeTab }: { activeTab: string | undefined }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const router = useRouter();
-
-  function openTab(href: Href): void {
-    if (router.canDismiss()) {
-      router.dismissTo(href);
-    } else {
-      router.navigate(href);
-    }
-  }
+  const openTab = useOpenTab();
 
   return (
     <View style={{ backgroundColor: colors.background }}>
@@ -48,6 +41,8 @@ export function TabBar({ activeTab }: { activeTab: string | undefined }): ReactE
             backgroundColor: colors.surface,
             borderColor: colors.divider,
             paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
           },
         ]}
       >
@@ -68,7 +63,7 @@ export function TabBar({ activeTab }: { activeTab: string | undefined }): ReactE
               >
                 <Icon name={icon} color={color} />
               </View>
-              <AppText variant="tab" color={color} numberOfLines={1}>
+              <AppText variant="tab" color={color} numberOfLines={1} style={styles.label}>
                 {label}
               </AppText>
             </Touchable>
@@ -80,7 +75,7 @@ export function TabBar({ activeTab }: { activeTab: string | undefined }): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderTopWidth: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   indicator: {
     width: 52,
@@ -90,4 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
+  label: { paddingHorizontal: 3 },
 });

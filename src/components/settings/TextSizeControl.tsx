@@ -19,6 +19,8 @@ export function TextSizeControl(): ReactElement {
   const { colors } = useTheme();
   const { settings, updateSettings } = useSettings();
   const { fontScale } = settings;
+  const isSmallest = fontScale <= MIN_FONT_SCALE;
+  const isLargest = fontScale >= MAX_FONT_SCALE;
   const buttonStyle = [styles.stepButton, { borderColor: colors.outline }];
 
   function setFontScale(value: number): void {
@@ -29,9 +31,9 @@ export function TextSizeControl(): ReactElement {
     <View style={styles.row}>
       <Touchable
         aria-label="Smaller text"
-        disabled={fontScale <= MIN_FONT_SCALE}
+        disabled={isSmallest}
         onPress={() => setFontScale(fontScale - FONT_SCALE_STEP)}
-        style={buttonStyle}
+        style={[buttonStyle, isSmallest && styles.disabled]}
       >
         <AppText variant="serifBody" maxScale={1}>
           A−
@@ -58,9 +60,9 @@ export function TextSizeControl(): ReactElement {
       </View>
       <Touchable
         aria-label="Larger text"
-        disabled={fontScale >= MAX_FONT_SCALE}
+        disabled={isLargest}
         onPress={() => setFontScale(fontScale + FONT_SCALE_STEP)}
-        style={buttonStyle}
+        style={[buttonStyle, isLargest && styles.disabled]}
       >
         <AppText variant="barTitle" maxScale={1}>
           A+
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  disabled: { opacity: 0.45 },
   slider: { flex: 1 },
   range: {
     flexDirection: 'row',

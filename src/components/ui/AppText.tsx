@@ -35,7 +35,7 @@ export function AppText({
   );
 }
 
-/** A span inside `AppText` that inherits everything but its own `style`. */
+/** Unstyled text. Inside other text it inherits everything but its own `style`. */
 export function TextSpan(props: TextProps): ReactElement {
   return <Text {...props} />;
 }

@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { Animated, Easing, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/layout';
@@ -17,6 +18,26 @@ interface BottomSheetProps extends PropsWithChildren {
   hasOwnScroll?: boolean;
 }
 
+const SLIDE_DISTANCE = 160;
+const SLIDE_DURATION_MS = 250;
+
+/** Slides up on mount. Modal's own slide animation would move the backdrop too. */
+function SlideInView({ style, children }: ViewProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [translateY]);
+
+  return <Animated.View style={[style, { transform: [{ translateY }] }]}>{children}</Animated.View>;
+}
+
 export function BottomSheet({
   title,
   isVisible,
@@ -31,7 +52,7 @@ export function BottomSheet({
 
   return (
     <ModalFrame label={title} isVisible={isVisible} onClose={onClose} style={styles.frame}>
-      <View
+      <SlideInView
         style={[
           styles.sheet,
           hasOwnScroll && styles.fullHeight,
@@ -51,7 +72,7 @@ export function BottomSheet({
             {children}
           </ScrollView>
         )}
-      </View>
+      </SlideInView>
     </ModalFrame>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeProvider';
@@ -30,10 +31,13 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
 
   return (
     <ModalFrame label={title} isVisible={isVisible} onClose={onCancel} style={styles.frame}>
-      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+      <View
+        style={[styles.dialog, { backgroundColor: colors.surface, marginBottom: insets.bottom }]}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="barTitle">
             {title}

@@ -16,7 +16,7 @@ import { useTheme } from '@/context/ThemeProvider';
 interface ModalFrameProps extends PropsWithChildren {
   label: string;
   isVisible: boolean;
-  /** Called by the backdrop and by Android's Back. */
+  /** Called by the backdrop, Android's Back and VoiceOver's escape gesture. */
   onClose: () => void;
   /** Positions `children` in the window. */
   style: StyleProp<ViewStyle>;
@@ -45,6 +45,9 @@ export function ModalFrame({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which `children` include.
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.fill, { backgroundColor: colors.backdrop }]}
       >
         <View style={[styles.fill, { paddingTop: insets.top + spacing.lg }, style]}>

@@ -4,6 +4,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { NIGHT_IMAGE_OPACITY } from '@/constants/colors';
 import { useTheme } from '@/context/ThemeProvider';
+import { useOnForeground } from '@/context/useOnForeground';
+import { useOnReconnect } from '@/hooks/useOnReconnect';
 
 import { Icon } from './Icon';
 
@@ -14,6 +16,17 @@ interface PictureProps extends Omit<ImageProps, 'source' | 'style' | 'onError'> 
   style?: StyleProp<ViewStyle>;
 }
 
+function FailedPicture({ onRetry }: { onRetry: () => void }): ReactElement {
+  useOnReconnect(onRetry);
+  useOnForeground(onRetry);
+
+  return (
+    <View accessible role="img" aria-label="The picture did not load">
+      <Icon name="image-off-outline" color="onSurfaceVariant" />
+    </View>
+  );
+}
+
 /** An image that is dimmed at night and shows a placeholder when it cannot load. */
 export function Picture({ source, style, alt = '', ...imageProps }: PictureProps): ReactElement {
   const { colors, isNight } = useTheme();
@@ -22,9 +35,7 @@ export function Picture({ source, style, alt = '', ...imageProps }: PictureProps
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
       {failedSource === source ? (
-        <View accessible role="img" aria-label="The picture did not load">
-          <Icon name="image-off-outline" color="onSurfaceVariant" />
-        </View>
+        <FailedPicture onRetry={() => setFailedSource(undefined)} />
       ) : (
         <Image
           source={source}

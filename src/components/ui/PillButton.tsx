@@ -35,6 +35,7 @@ const DISABLED_APPEARANCE: Appearance = {
 interface PillButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof APPEARANCES;
+  /** Decorative; left out when the text is large and needs the width. */
   icon?: IconName;
   isLoading?: boolean;
   /** Limits the label's font scale, for a button in a bar. */
@@ -51,7 +52,7 @@ export function PillButton({
   style,
   ...touchableProps
 }: PillButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { text, fill, border }: Appearance = disabled ? DISABLED_APPEARANCE : APPEARANCES[variant];
 
   return (
@@ -69,7 +70,7 @@ export function PillButton({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[text]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={text} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={20} color={text} />}
       <AppText variant="label" color={text} align="center" maxScale={maxScale} style={styles.label}>
         {label}
       </AppText>

@@ -1,50 +1,47 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { fontFamilies, RAISED_INITIAL_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeProvider';
 import { useTextStyle } from '@/hooks/useTextStyle';
 
-import { AppText, type AppTextProps, TextSpan } from './AppText';
+import { TextSpan } from './AppText';
 
-interface RaisedInitialTextProps extends Omit<AppTextProps, 'children'> {
+interface RaisedInitialTextProps extends PropsWithChildren {
   text: string;
-  /** Spans that follow `text` in the same paragraph. */
-  children?: ReactNode;
+  variant?: 'prayer' | 'article';
 }
 
-/** A paragraph whose first letter is large and red. */
+/**
+ * A paragraph whose first letter is large and red; `children` are spans that follow `text`.
+ *
+ * It uses the font's own line spacing. A `lineHeight` would also apply to the line with the large
+ * letter: Android would clip that line's descenders, and iOS the top of the letter.
+ */
 export function RaisedInitialText({
   text,
-  children,
   variant = 'prayer',
-  style,
-  ...textProps
+  children,
 }: RaisedInitialTextProps): ReactElement {
   const { colors } = useTheme();
-  const { fontSize } = useTextStyle(variant, textProps.maxScale).style;
+  const { style, maxFontSizeMultiplier } = useTextStyle(variant);
+  const { fontFamily, fontSize } = style;
   const [initial = ''] = text;
   // A digit or a quotation mark stays at the size of the text.
   const raisedLetter = initial === initial.toLowerCase() ? '' : initial;
-  // The letter is taller than its line, so the paragraph has padding for it to rise into.
-  const risePadding = { paddingTop: fontSize * 0.4 };
+  const initialStyle = {
+    fontFamily: fontFamilies.serifBold,
+    fontSize: fontSize * RAISED_INITIAL_SCALE,
+    color: colors.rubric,
+  };
 
   return (
-    <AppText variant={variant} style={[risePadding, style]} {...textProps}>
-      <TextSpan
-        style={[
-          styles.initial,
-          { color: colors.rubric, fontSize: fontSize * RAISED_INITIAL_SCALE },
-        ]}
-      >
-        {raisedLetter}
-      </TextSpan>
+    <TextSpan
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={{ fontFamily, fontSize, color: colors.onSurface }}
+    >
+      <TextSpan style={initialStyle}>{raisedLetter}</TextSpan>
       {text.slice(raisedLetter.length)}
       {children}
-    </AppText>
+    </TextSpan>
   );
 }
-
-const styles = StyleSheet.create({
-  initial: { fontFamily: fontFamilies.serifBold },
-});

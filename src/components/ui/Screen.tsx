@@ -31,6 +31,8 @@ export function Screen({ isAboveTabBar, children }: ScreenProps): ReactElement {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-safeArea.paddingBottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={[styles.fill, styles.column, safeArea]}>{children}</View>

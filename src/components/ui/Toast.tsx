@@ -1,12 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { nightColors } from '@/constants/colors';
-import { radii, shadows, spacing } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, radii, shadows, spacing } from '@/constants/layout';
 import { maxTextScales } from '@/constants/typography';
 import { NightSurface, useTheme } from '@/context/ThemeProvider';
-import { useShowToast, useToastMessage } from '@/context/ToastProvider';
+import { type ToastMessage, useShowToast, useToastMessage } from '@/context/ToastProvider';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -17,30 +17,20 @@ const VISIBLE_DURATION_MS = 10_000;
 // Clears the tab bar and the footers' buttons.
 const BOTTOM_OFFSET = 80;
 
-/** Shows the message set through `useShowToast`. */
-export function Toast(): ReactNode {
-  const message = useToastMessage();
+function ToastCard({ message }: { message: ToastMessage }): ReactElement {
   const showToast = useShowToast();
   const { isLargeText } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { text, action } = message;
 
   useEffect(() => {
-    if (!message) {
-      return;
-    }
     AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(() => showToast(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message, showToast]);
 
-  if (!message) {
-    return null;
-  }
-  const { text, action } = message;
-
   return (
     <NightSurface>
-      <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={styles.toast}>
         <AppText
           maxScale={maxTextScales.caption}
           style={[styles.text, isLargeText && action && styles.ownRow]}
@@ -69,11 +59,33 @@ export function Toast(): ReactNode {
   );
 }
 
+/** Shows the message set through `useShowToast`. */
+export function Toast(): ReactElement {
+  const message = useToastMessage();
+  const insets = useSafeAreaInsets();
+
+  // Always mounted, because KeyboardAvoidingView ignores a keyboard that opened before it.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.overlay, { bottom: insets.bottom }]}
+    >
+      {message && <ToastCard message={message} />}
+    </KeyboardAvoidingView>
+  );
+}
+
 const styles = StyleSheet.create({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
   toast: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginBottom: BOTTOM_OFFSET,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -9,6 +9,7 @@ interface FeedRefresh {
   /** The time of the last successful revalidation, or 0. */
   refreshedAt: number;
   isRefreshing: boolean;
+  /** True from the first failure on, also while a retry runs. */
   hasFailed: boolean;
   /** Resolves to false when the server gave no valid feed. */
   refreshFeed: () => Promise<boolean>;
@@ -18,8 +19,9 @@ interface FeedRefresh {
 export function useFeedRefresh(): FeedRefresh {
   const { apiClient, fileStore } = useServices();
   const queryClient = useQueryClient();
-  const { dataUpdatedAt, isFetching, isError, refetch } = useQuery({
+  const { dataUpdatedAt, errorUpdateCount, isFetching, refetch } = useQuery({
     queryKey: ['feedRefresh'],
+    meta: { needsNetwork: true },
     retryOnMount: false,
     async queryFn() {
       const cachedFeed = await queryClient.ensureQueryData(getCachedFeedOptions(fileStore));
@@ -32,7 +34,7 @@ export function useFeedRefresh(): FeedRefresh {
   return {
     refreshedAt: dataUpdatedAt,
     isRefreshing: isFetching,
-    hasFailed: isError,
+    hasFailed: errorUpdateCount > 0,
     refreshFeed: async () => (await refetch({ cancelRefetch: false })).isSuccess,
   };
 }

@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useOnForeground } from '@/context/useOnForeground';
+import { useOnReconnect } from '@/hooks/useOnReconnect';
 import { createTaskQueue } from '@/lib/createTaskQueue';
 import type { CachedFeed } from '@/lib/feed/feedCache';
 import { syncSavedImages } from '@/lib/feed/savedImages';
@@ -14,18 +15,13 @@ import { SAVED_IMAGES_KEY } from './useSavedImages';
 
 /** Revalidates the feed on launch, foreground and reconnect, and then saves its images. */
 export function useFeedSync(): void {
-  const { apiClient, fileStore, networkMonitor } = useServices();
+  const { apiClient, fileStore } = useServices();
   const queryClient = useQueryClient();
   const { refreshedAt, refreshFeed } = useFeedRefresh();
   const [enqueueImageSync] = useState(createTaskQueue);
 
   useOnForeground(refreshFeed);
-
-  const onNetworkChange = useEffectEvent((isOnline: boolean) => isOnline && refreshFeed());
-  useEffect(
-    () => networkMonitor.subscribe((isOnline) => onNetworkChange(isOnline)),
-    [networkMonitor],
-  );
+  useOnReconnect(refreshFeed);
 
   useEffect(() => {
     const cachedFeed = queryClient.getQueryData<CachedFeed | null>(CACHED_FEED_KEY);

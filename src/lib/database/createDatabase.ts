@@ -1,7 +1,7 @@
 import { createTaskQueue } from '@/lib/createTaskQueue';
 import type { Database, SqlConnection } from '@/lib/services/database';
 
-export async function runTransaction<Result>(
+async function runTransaction<Result>(
   connection: SqlConnection,
   task: (transaction: SqlConnection) => Promise<Result>,
 ): Promise<Result> {

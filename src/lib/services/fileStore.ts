@@ -16,7 +16,10 @@ export interface FileStore {
   /** Resolves to null when the file does not exist. */
   readText(path: string): Promise<string | null>;
   writeText(path: string, text: string): Promise<void>;
-  /** Resolves to the file's size in bytes. A failure may leave a partial file. */
+  /**
+   * Resolves to the file's size in bytes. A failure may leave a partial file. The system's HTTP
+   * client rejects a stalled download after 10 s without data on Android, and 60 s on iOS.
+   */
   downloadFile(url: string, path: string, options: DownloadOptions): Promise<number>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Does nothing when the file does not exist. */

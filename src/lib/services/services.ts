@@ -8,6 +8,7 @@ import type { DeviceAuthenticator } from './deviceAuthenticator';
 import type { FileStore } from './fileStore';
 import type { ImageCache } from './imageCache';
 import type { LinkOpener } from './linkOpener';
+import type { NativeAppearance } from './nativeAppearance';
 import type { NetworkMonitor } from './networkMonitor';
 import type { Notifier } from './notifier';
 import type { PhotoPagerProps } from './photoPager';
@@ -25,6 +26,7 @@ export interface Services {
   fileStore: FileStore;
   imageCache: ImageCache;
   linkOpener: LinkOpener;
+  nativeAppearance: NativeAppearance;
   networkMonitor: NetworkMonitor;
   notifier: Notifier;
   screenCaptureBlocker: ScreenCaptureBlocker;
