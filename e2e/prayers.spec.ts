@@ -30,9 +30,9 @@ async function scrollToSeventhPrayer(page: Page) {
   const verse = page.getByTestId(SEVENTH_PRAYER_VERSE);
   // The verse can reach the top only when a screenful of text is mounted after it.
   const laterPrayer = page.getByTestId('paragraph-prayer-9.0');
-  await page.getByTestId('prayer-text').hover();
   while ((await laterPrayer.count()) === 0) {
-    await page.mouse.wheel(0, 500);
+    // mouse.wheel() returns before it scrolls, and could move the text after the verse is aligned.
+    await page.getByTestId('prayer-text').evaluate((list) => list.scrollBy(0, 500));
   }
   await verse.evaluate((row) => row.scrollIntoView());
   await expectFirstParagraph(page, SEVENTH_PRAYER_VERSE);

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useClockValue } from '@/hooks/useToday';
@@ -21,12 +22,30 @@ export function useReadingPositions(): ReadingPosition[] | undefined {
   return isFetched ? filterByRuleDate(data, ruleDate) : undefined;
 }
 
+/** A fast scroll passes many paragraphs, so a write in progress is followed only by the latest. */
 export function useSavePosition(): (position: Omit<ReadingPosition, 'savedAt'>) => void {
   const { database } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (position: Omit<ReadingPosition, 'savedAt'>) =>
-      savePosition(database, { ...position, savedAt: new Date().toISOString() }),
+  const latestPosition = useRef<ReadingPosition>(null);
+
+  const { mutate: writeLatestPosition } = useMutation({
+    async mutationFn() {
+      try {
+        let writtenPosition: ReadingPosition | null = null;
+        while (latestPosition.current && latestPosition.current !== writtenPosition) {
+          writtenPosition = latestPosition.current;
+          await savePosition(database, writtenPosition);
+        }
+      } finally {
+        latestPosition.current = null;
+      }
+    },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-  }).mutate;
+  });
+
+  return (position) => {
+    const isWriting = latestPosition.current !== null;
+    latestPosition.current = { ...position, savedAt: new Date().toISOString() };
+    if (!isWriting) writeLatestPosition();
+  };
 }

@@ -4,6 +4,7 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { buildSection, findParagraphIndex } from '@/lib/prayers/sections';
 import { createServicesWithNames } from '@test/builders/commemoration';
 import { createFakeServices } from '@test/fakes/services';
+import { expectLoggedErrors } from '@test/loggedErrors';
 import { layOutParagraphs, listMountedParagraphIds, scrollToParagraph } from '@test/reader';
 import { advanceTime, press, renderApp } from '@test/renderApp';
 
@@ -184,6 +185,7 @@ test.each([
 });
 
 test('the prayers open when the saved positions cannot be read', async () => {
+  expectLoggedErrors('Query readingPositions');
   const services = await createFakeServices();
   await services.database.runAsync('DROP TABLE reading_positions', []);
 
