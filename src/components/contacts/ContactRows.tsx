@@ -19,6 +19,11 @@ interface ContactRowProps {
   url: string | null;
 }
 
+/** Adds zero-width spaces, so that a long e-mail address wraps between its parts. */
+function addBreakOpportunities(text: string): string {
+  return text.replace(/[@.]/g, '\u200B$&');
+}
+
 function ContactRow({ icon, text, actionLabel, url }: ContactRowProps): ReactElement {
   const { isLargeText } = useTheme();
   const { openLink } = useLinks();
@@ -29,7 +34,7 @@ function ContactRow({ icon, text, actionLabel, url }: ContactRowProps): ReactEle
   return (
     <ListRow
       icon={icon}
-      title={text}
+      title={addBreakOpportunities(text)}
       titleVariant={isLargeText ? 'smallLabel' : 'label'}
       subtitle={isLargeText ? actionLabel : undefined}
       aria-label={`${actionLabel} ${text}`}

@@ -66,7 +66,7 @@ test('shows schedule lines as columns or as text', async () => {
 test('hides the sections whose fields are blank', async () => {
   await openContacts({ emails: ['office@example.org'], addresses: [' '], schedule: '\n' });
 
-  await screen.findByText('office@example.org');
+  await screen.findByRole('button', { name: 'Write office@example.org' });
   expect(screen.queryByText(/^(Open in maps|Call|Services|Online|No contacts yet)$/)).toBeNull();
 });
 

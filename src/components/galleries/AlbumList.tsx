@@ -1,6 +1,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
@@ -17,6 +17,9 @@ import { AlbumCard } from './AlbumCard';
 import { GalleryList } from './GalleryList';
 import { UnavailablePhotos } from './UnavailablePhotos';
 import { YearFilter } from './YearFilter';
+
+// At 100% text, a half-width card then holds a word as long as "Transfiguration".
+const MIN_TWO_COLUMN_WIDTH = 340;
 
 function renderRow({ item: row }: ListRenderItemInfo<AlbumRow>): ReactElement {
   switch (row.type) {
@@ -52,7 +55,8 @@ function renderRow({ item: row }: ListRenderItemInfo<AlbumRow>): ReactElement {
 }
 
 export function AlbumList({ feedAlbums }: { feedAlbums: Album[] }): ReactElement {
-  const { isLargeText } = useTheme();
+  const { textScale } = useTheme();
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH * textScale;
   const { albums, isChecking } = useAlbums(feedAlbums, useIsOnline());
   const [requestedYear, setRequestedYear] = useState<number | null>(null);
   const years = listAlbumYears(albums);
@@ -62,9 +66,9 @@ export function AlbumList({ feedAlbums }: { feedAlbums: Album[] }): ReactElement
     () =>
       buildAlbumRows(
         albums.filter(({ year }) => selectedYear === null || year === selectedYear),
-        !isLargeText,
+        hasTwoColumns,
       ),
-    [albums, isLargeText, selectedYear],
+    [albums, hasTwoColumns, selectedYear],
   );
 
   return (

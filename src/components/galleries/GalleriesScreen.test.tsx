@@ -204,6 +204,15 @@ describe('videos', () => {
     expect(screen.getByTestId('video-player')).toBeOnTheScreen();
   });
 
+  test('plays again when the row of a failed video is pressed', async () => {
+    await startVideo();
+    fireEvent(screen.getByTestId('video-player'), 'error');
+
+    await press(/^A festal peal/);
+
+    expect(screen.getByTestId('video-player')).toBeOnTheScreen();
+  });
+
   test('stops when another screen covers the list', async () => {
     await startVideo();
 

@@ -6,7 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Picture } from '@/components/ui/Picture';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/layout';
+import { maxTextScales } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeProvider';
 import { useAlbums } from '@/hooks/galleries/useAlbums';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Album } from '@/lib/feed/types';
@@ -20,6 +22,7 @@ const CELL_PADDING = 2;
 export function PhotoGrid({ feedAlbum }: { feedAlbum: Album }): ReactElement {
   const router = useRouter();
   const { apiClient } = useServices();
+  const { isLargeText } = useTheme();
   const { width } = useWindowDimensions();
   const { albums, isChecking } = useAlbums([feedAlbum], useIsOnline());
 
@@ -50,7 +53,11 @@ export function PhotoGrid({ feedAlbum }: { feedAlbum: Album }): ReactElement {
       )}
       header={
         <View style={styles.titles}>
-          <AppText role="heading" variant="display">
+          <AppText
+            role="heading"
+            variant={isLargeText ? 'barTitle' : 'display'}
+            maxScale={maxTextScales.caption}
+          >
             {feedAlbum.title}
           </AppText>
           <AppText color="onSurfaceVariant">

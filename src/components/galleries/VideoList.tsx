@@ -16,10 +16,11 @@ import { VideoStage } from './VideoStage';
 export function VideoList({ videos: feedVideos }: { videos: Video[] }): ReactElement {
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<Video>>(null);
-  const { startedVideoId, startVideo } = useStartedVideo();
+  const { startedVideo, startVideo, markVideoFailed } = useStartedVideo();
   // Videos are streamed and never cached.
   const videos = isOnline ? feedVideos : [];
-  const stageVideo = videos.find(({ id }) => id === startedVideoId) ?? videos[0];
+  const stageVideo = videos.find(({ id }) => id === startedVideo?.id) ?? videos[0];
+  const playingVideoId = startedVideo?.hasFailed ? undefined : startedVideo?.id;
 
   function showVideo(video: Video): void {
     startVideo(video.id);
@@ -35,7 +36,7 @@ export function VideoList({ videos: feedVideos }: { videos: Video[] }): ReactEle
         <CardListItem isFirst={index === 0} isLast={index === videos.length - 1}>
           <VideoRow
             video={video}
-            isInPlayer={video.id === startedVideoId}
+            isInPlayer={video.id === playingVideoId}
             onPress={() => showVideo(video)}
           />
         </CardListItem>
@@ -46,7 +47,9 @@ export function VideoList({ videos: feedVideos }: { videos: Video[] }): ReactEle
             <VideoStage
               key={stageVideo.id}
               video={stageVideo}
-              isStarted={stageVideo.id === startedVideoId}
+              isStarted={stageVideo.id === playingVideoId}
+              hasFailed={startedVideo?.hasFailed ?? false}
+              onError={markVideoFailed}
               onStart={() => showVideo(stageVideo)}
             />
             <SectionLabel title="All videos" detail={String(videos.length)} />

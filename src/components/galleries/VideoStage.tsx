@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,14 +17,21 @@ interface VideoStageProps {
   video: Video;
   /** False shows the thumbnail, which calls `onStart` when pressed. */
   isStarted: boolean;
+  hasFailed: boolean;
   onStart: () => void;
+  onError: () => void;
 }
 
 /** The inline player above the list of videos. */
-export function VideoStage({ video, isStarted, onStart }: VideoStageProps): ReactElement {
+export function VideoStage({
+  video,
+  isStarted,
+  hasFailed,
+  onStart,
+  onError,
+}: VideoStageProps): ReactElement {
   const { apiClient, audioPlayer, VideoPlayer } = useServices();
   const { colors } = useTheme();
-  const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
     return (
@@ -33,14 +40,7 @@ export function VideoStage({ video, isStarted, onStart }: VideoStageProps): Reac
         title="The video did not play"
         message="Check your connection and try again."
       >
-        <PillButton
-          icon="refresh"
-          label="Retry"
-          onPress={() => {
-            setHasFailed(false);
-            onStart();
-          }}
-        />
+        <PillButton icon="refresh" label="Retry" onPress={onStart} />
       </PlaceholderCard>
     );
   }
@@ -52,7 +52,7 @@ export function VideoStage({ video, isStarted, onStart }: VideoStageProps): Reac
             uri={apiClient.resolveMediaUrl(video.url)}
             label={video.title}
             onPlay={() => audioPlayer.pause()}
-            onError={() => setHasFailed(true)}
+            onError={onError}
           />
         </View>
       ) : (

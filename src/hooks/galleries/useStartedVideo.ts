@@ -7,34 +7,41 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { isActivePhase } from '@/lib/listen/playback';
 
 interface StartedVideo {
-  startedVideoId: string | null;
+  id: string;
+  hasFailed: boolean;
+}
+
+interface VideoControls {
+  startedVideo: StartedVideo | null;
   /** Pauses the audio player. */
   startVideo: (videoId: string) => void;
+  markVideoFailed: () => void;
 }
 
 /** The video in the inline player. It is closed on blur, when offline and when audio starts. */
-export function useStartedVideo(): StartedVideo {
+export function useStartedVideo(): VideoControls {
   const { audioPlayer } = useServices();
   const isOnline = useIsOnline();
   const isAudioActive = usePlayback(({ phase }) => isActivePhase(phase)) ?? false;
   const [wasAudioActive, setWasAudioActive] = useState(isAudioActive);
-  const [startedVideoId, setStartedVideoId] = useState<string | null>(null);
+  const [startedVideo, setStartedVideo] = useState<StartedVideo | null>(null);
 
   // The audio player reports its pause after the video has started, so only a change counts.
   const hasAudioStarted = isAudioActive && !wasAudioActive;
   if (isAudioActive !== wasAudioActive) {
     setWasAudioActive(isAudioActive);
   }
-  if (startedVideoId !== null && (hasAudioStarted || !isOnline)) {
-    setStartedVideoId(null);
+  if (startedVideo && (hasAudioStarted || !isOnline)) {
+    setStartedVideo(null);
   }
-  useFocusEffect(useCallback(() => () => setStartedVideoId(null), []));
+  useFocusEffect(useCallback(() => () => setStartedVideo(null), []));
 
   return {
-    startedVideoId,
+    startedVideo,
     startVideo(videoId) {
       audioPlayer.pause();
-      setStartedVideoId(videoId);
+      setStartedVideo({ id: videoId, hasFailed: false });
     },
+    markVideoFailed: () => setStartedVideo((video) => video && { ...video, hasFailed: true }),
   };
 }
