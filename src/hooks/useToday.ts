@@ -2,13 +2,18 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { type IsoDate, toLocalIsoDate } from '@/lib/calendar/dates';
+import { refreshTimeZone } from '@/lib/calendar/refreshTimeZone';
 
 // React Native has no event for a change of the time zone or the clock, so the date is polled.
 const POLL_INTERVAL_MS = 15_000;
 
 function subscribeToClock(onChange: () => void): () => void {
-  const timer = setInterval(onChange, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', onChange);
+  function checkClock(): void {
+    refreshTimeZone();
+    onChange();
+  }
+  const timer = setInterval(checkClock, POLL_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', checkClock);
   return () => {
     clearInterval(timer);
     subscription.remove();
