@@ -38,7 +38,9 @@ function StorageCard(): ReactElement {
         titleVariant="label"
         title={`${formatFileSize(trackSizeBytes + contentSizeBytes)} used`}
         subtitle={
-          pendingTracks.length > 0 ? `${savedText}, ${pendingTracks.length} to download` : savedText
+          pendingTracks.length > 0
+            ? `${savedText}\n${pendingTracks.length} still to download`
+            : savedText
         }
       />
       <View style={styles.actions}>
