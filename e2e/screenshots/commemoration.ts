@@ -30,6 +30,9 @@ defineScreenshots('commemoration', async (page, capture) => {
   await press(page, 'Import names');
   await page.getByRole('textbox', { name: 'Names' }).fill(SHARED_TEXT);
   await capture('commemoration-import');
+  await press(page, 'Back');
+  await capture('commemoration-import-discard');
+  await press(page, 'Keep');
   await press(page, 'Add 9 names');
   await press(page, 'Dismiss');
 
@@ -40,6 +43,7 @@ defineScreenshots('commemoration', async (page, capture) => {
   await capture('commemoration-discard');
   await press(page, 'Keep editing');
   await press(page, 'Save');
+  await page.getByText('Edit name').waitFor({ state: 'detached' });
   await capture('commemoration-living');
 
   await press(page, /^Edit Nicholas/);

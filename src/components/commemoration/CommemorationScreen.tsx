@@ -1,17 +1,16 @@
 import { useRouter } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { PendingQuery } from '@/components/requests/PendingQuery';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TopBar } from '@/components/ui/TopBar';
-import { useTheme } from '@/context/ThemeProvider';
 import { useShowToast } from '@/context/ToastProvider';
 import { useNameLists } from '@/hooks/commemoration/useNameLists';
 import { useDeleteName } from '@/hooks/commemoration/useNameMutations';
 import { useShareNameLists } from '@/hooks/commemoration/useShareNameLists';
+import { useIsCompactLayout } from '@/hooks/requests/useIsCompactLayout';
 import { useOpenNewDraft } from '@/hooks/requests/useRequestMutations';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useToday } from '@/hooks/useToday';
@@ -33,8 +32,6 @@ import { ReorderableNames } from './ReorderableNames';
 
 // A name added to a longer list can land below the visible rows.
 const VISIBLE_ROW_COUNT = 5;
-// In a narrower window the full title wraps beside the share button.
-const FULL_TITLE_MIN_WIDTH = 360;
 
 type OpenSheet = { type: 'editor'; entry?: CommemorationName } | { type: 'picker' };
 
@@ -120,8 +117,7 @@ function NameListBody({ lists }: { lists: NameLists }): ReactElement {
 }
 
 export function CommemorationScreen(): ReactElement {
-  const { isLargeText } = useTheme();
-  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const shareLists = useShareNameLists();
   const listsQuery = useNameLists();
   const lists = listsQuery.data;
@@ -129,9 +125,7 @@ export function CommemorationScreen(): ReactElement {
 
   return (
     <Screen>
-      <TopBar
-        title={isLargeText || width < FULL_TITLE_MIN_WIDTH ? 'My list' : 'My commemoration list'}
-      >
+      <TopBar title={isCompact ? 'My list' : 'My commemoration list'}>
         {lists && lists.living.length + lists.departed.length > 0 && (
           <IconButton
             icon="share-variant-outline"

@@ -68,6 +68,7 @@ test.each(['/confession', '/confession/note-1'])(
 
 test('stays locked when the lock setting cannot be read', async () => {
   await saveLockEnabled(services.database, false);
+  expectLoggedErrors('Query confessionSettings');
   await services.database.runAsync('DROP TABLE confession_settings', []);
 
   await openWithRefusedPrompt();
@@ -76,6 +77,7 @@ test('stays locked when the lock setting cannot be read', async () => {
 });
 
 test('unlocks by authentication when the lock setting cannot be read', async () => {
+  expectLoggedErrors('Query confessionSettings');
   await services.database.runAsync('DROP TABLE confession_settings', []);
 
   await renderApp({ url: '/confession', services });

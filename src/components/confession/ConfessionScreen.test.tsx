@@ -13,6 +13,7 @@ async function openConfession(notes = [buildNote()]) {
 }
 
 async function openWithError(openError) {
+  expectLoggedErrors('Query confessionNotes');
   const services = await createServicesWithNotes();
   services.confessionStore.file.openError = openError;
   return renderApp({ url: '/confession', services });

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { spacing } from '@/constants/layout';
-import { useTheme } from '@/context/ThemeProvider';
+import { useIsCompactLayout } from '@/hooks/requests/useIsCompactLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { IsoDate } from '@/lib/calendar/dates';
 import { formatNames, formatRequestDate } from '@/lib/requests/formatRequest';
@@ -25,13 +25,14 @@ interface RequestCardProps {
 }
 
 export function RequestCard({ request, today, onDelete }: RequestCardProps): ReactElement {
-  const { isLargeText } = useTheme();
+  // A queued request has no button beside its status.
+  const isStacked = useIsCompactLayout() && request.status !== 'queued';
   const statusText = describeStatus(request, useIsOnline());
   const color = KIND_COLORS[request.kind];
   const names = formatNames(request.names) || request.pendingText.trim() || 'No names yet';
   const details = [request.serviceType, formatRequestDate(request.createdAt, today)];
   const statusLine = statusText && (
-    <AppText variant="caption" color="onSurfaceVariant" style={!isLargeText && styles.statusText}>
+    <AppText variant="caption" color="onSurfaceVariant" style={!isStacked && styles.statusText}>
       {statusText}
     </AppText>
   );
@@ -57,9 +58,9 @@ export function RequestCard({ request, today, onDelete }: RequestCardProps): Rea
       <View style={styles.divider}>
         <Divider />
       </View>
-      {isLargeText && statusLine}
+      {isStacked && statusLine}
       <View style={styles.actions}>
-        {!isLargeText && statusLine}
+        {!isStacked && statusLine}
         <View style={styles.mainAction}>
           <RequestActionButton request={request} />
         </View>

@@ -5,6 +5,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { maxTextScales } from '@/constants/typography';
+import { useTheme } from '@/context/ThemeProvider';
 import { useInitialDraft } from '@/hooks/requests/useInitialDraft';
 import type { DraftSource } from '@/lib/requests/openDraft';
 
@@ -13,11 +14,12 @@ import { RequestForm } from './RequestForm';
 
 export function RequestFormScreen(source: DraftSource): ReactElement {
   const router = useRouter();
+  const { isLargeText } = useTheme();
   const draftQuery = useInitialDraft(source);
 
   return (
     <Screen>
-      <TopBar title="Prayer request">
+      <TopBar title={isLargeText ? 'Request' : 'Prayer request'}>
         <PillButton
           variant="text"
           icon="history"

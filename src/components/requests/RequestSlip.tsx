@@ -104,7 +104,7 @@ export function RequestSlip({ draft, onChange, onAdd, onImport }: RequestSlipPro
           <View style={styles.heading}>
             <Icon name="orthodox-cross" size={40} color={color} />
             <AppText role="heading" variant="display" color={color} align="center">
-              For the {draft.kind} of
+              For the {draft.kind}&nbsp;of
             </AppText>
             <OrnamentDivider color={color} />
           </View>
@@ -144,6 +144,7 @@ export function RequestSlip({ draft, onChange, onAdd, onImport }: RequestSlipPro
               variant="text"
               icon="notebook-outline"
               label="Import from my list"
+              maxScale={maxTextScales.caption}
               onPress={onImport}
               style={styles.importButton}
             />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { AppTextInput } from '@/components/ui/TextField';
 import { spacing } from '@/constants/layout';
-import { useTheme } from '@/context/ThemeProvider';
+import { useIsCompactLayout } from '@/hooks/requests/useIsCompactLayout';
 import { LINE_BREAK } from '@/lib/requests/text';
 
 interface SlipNameInputProps {
@@ -14,14 +14,14 @@ interface SlipNameInputProps {
 }
 
 export function SlipNameInput({ text, onChange, onAdd }: SlipNameInputProps): ReactElement {
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactLayout();
 
   return (
     <View style={styles.row}>
       <AppTextInput
         label="Add a baptismal name"
-        placeholder={isLargeText ? 'Name' : 'Add a baptismal name'}
-        variant={text ? 'name' : 'body'}
+        placeholder={isCompact ? 'Name' : 'Add a baptismal name'}
+        variant={text && !isCompact ? 'name' : 'body'}
         value={text}
         // A single-line input replaces the line breaks of a pasted list with spaces.
         multiline
