@@ -10,7 +10,7 @@ defineScreenshots('monastery and article', async (page, capture) => {
   await page.getByText('Saved for offline').waitFor();
   await capture('article');
 
-  await page.getByRole('img').first().scrollIntoViewIfNeeded();
+  await page.getByRole('img').last().scrollIntoViewIfNeeded();
   await capture('article-image');
 
   await press(page, 'Text size and theme');

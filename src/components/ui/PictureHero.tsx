@@ -35,6 +35,8 @@ export function PictureHero({
       <Picture
         source={source}
         contentPosition="top"
+        // Keeps the previous picture on screen until a new source has loaded.
+        recyclingKey={null}
         style={[styles.layer, { height: clearHeight + OVERLAP_HEIGHT }]}
       />
       <LinearGradient

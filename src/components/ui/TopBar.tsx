@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 56,
     paddingHorizontal: spacing.xs,
-    gap: spacing.xs,
   },
   barTitle: { flex: 1 },
   titleRow: {
