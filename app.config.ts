@@ -82,6 +82,8 @@ const config: ExpoConfig = {
         microphonePermission: 'Lampada plays recordings and never uses the microphone.',
       },
     ],
+    // Lets the app's own background show behind Android's navigation buttons in either theme.
+    ['expo-navigation-bar', { enforceContrast: false }],
     // With options, this plugin can remove the background audio mode that expo-audio adds.
     'expo-video',
     ['expo-sqlite', { useSQLCipher: true }],

@@ -160,6 +160,12 @@ test.describe('Android', () => {
     );
   });
 
+  test('draws no scrim behind the navigation buttons', () => {
+    expect(readOutput(`${RESOURCES}/values/styles.xml`)).toMatch(
+      /"android:enforceNavigationBarContrast"[^>]*>false</,
+    );
+  });
+
   test('draws the time picker in the primary colour', () => {
     expect(readOutput(`${RESOURCES}/values/colors.xml`)).toContain(
       `"timePicker_numbersSelectorColor">${lightColors.primary}<`,

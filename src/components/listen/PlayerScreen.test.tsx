@@ -43,7 +43,9 @@ describe('opened from the mini player', () => {
   });
 
   test('a screen reader seeks without a drag', () => {
-    fireEvent(screen.getByLabelText('Position'), 'valueChange', 9);
+    fireEvent(screen.getByLabelText('Position'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
 
     expect(services.audioPlayer.seekTo).toHaveBeenCalledWith(9);
   });

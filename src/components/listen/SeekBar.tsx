@@ -26,8 +26,7 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactElement 
         maximumValue={durationSec}
         value={positionSec}
         onSlidingStart={setDraggedSec}
-        // TalkBack changes the value without starting or completing a slide.
-        onValueChange={draggedSec === null ? playbackQueue.seekTo : setDraggedSec}
+        onValueChange={setDraggedSec}
         onSlidingComplete={(value) => {
           playbackQueue.seekTo(value);
           setDraggedSec(null);

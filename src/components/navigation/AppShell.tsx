@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -28,6 +29,7 @@ function RootNavigator(): ReactElement {
   const { colors, isNight } = useTheme();
   const { nativeAppearance } = useServices();
   const { theme } = useSettings().settings;
+  const systemBarStyle = isNight ? 'light' : 'dark';
 
   useEffect(() => nativeAppearance.setTheme(theme), [nativeAppearance, theme]);
   useEffect(() => {
@@ -39,7 +41,8 @@ function RootNavigator(): ReactElement {
   return (
     <GestureHandlerRootView>
       <LibraryThemes>
-        <StatusBar style={isNight ? 'light' : 'dark'} />
+        <StatusBar style={systemBarStyle} />
+        <NavigationBar style={systemBarStyle} />
         <Stack screenOptions={{ headerShown: false }} />
         <FeedSync />
         <ReminderHost />
