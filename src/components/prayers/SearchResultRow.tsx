@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText, TextSpan } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,11 +25,13 @@ export function SearchResultRow({
   const text = paragraph.kind === 'title' ? getOpeningText(section, prayer.id) : paragraph.text;
   const { before, match, after } = buildExcerpt(text, query);
 
+  function openResult(): void {
+    Keyboard.dismiss();
+    openSection(section.id, { prayer: prayer.id, paragraph: paragraph.id });
+  }
+
   return (
-    <Touchable
-      onPress={() => openSection(section.id, { prayer: prayer.id, paragraph: paragraph.id })}
-      style={styles.row}
-    >
+    <Touchable onPress={openResult} style={styles.row}>
       <AppText variant="eyebrow" color="primary">
         {section.title}
       </AppText>

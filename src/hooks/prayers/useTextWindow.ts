@@ -3,6 +3,7 @@ import {
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  Platform,
   type ScrollView,
   useWindowDimensions,
 } from 'react-native';
@@ -18,6 +19,8 @@ export interface TextWindowOptions {
   /** The row to show at the top. Read on mount only. */
   initialIndex: number;
   onPositionChange: (firstVisibleIndex: number, isLastRowVisible: boolean) => void;
+  /** The width changed, which invalidates every offset: the caller must remount. */
+  onWidthChange: () => void;
 }
 
 interface TextWindow {
@@ -40,7 +43,7 @@ interface TextWindow {
  */
 export function useTextWindow(
   scrollRef: RefObject<ScrollView | null>,
-  { rowCount, initialIndex, onPositionChange }: TextWindowOptions,
+  { rowCount, initialIndex, onPositionChange, onWidthChange }: TextWindowOptions,
 ): TextWindow {
   const windowHeight = useWindowDimensions().height;
   const [anchorIndex] = useState(initialIndex);
@@ -51,6 +54,12 @@ export function useTextWindow(
   const earlierHeight = useRef(0);
   const laterHeight = useRef(0);
   const scrollOffset = useRef(0);
+  const measuredWidth = useRef(0);
+
+  function isMeasuredWidth(width: number): boolean {
+    // Layout and scroll events round a width differently.
+    return Math.abs(width - measuredWidth.current) <= 1;
+  }
 
   function isRowAbove(index: number, offset: number): boolean {
     const blockOffset = index < anchorIndex ? 0 : earlierHeight.current;
@@ -70,7 +79,9 @@ export function useTextWindow(
       startTransition(() => setEndIndex(Math.min(rowCount, endIndex + ROWS_PER_BATCH)));
     } else if (startIndex > 0) {
       // Browsers anchor the visible text only when the scroll offset is above zero.
-      if (scrollOffset.current === 0) scrollRef.current?.scrollTo({ y: 1, animated: false });
+      if (Platform.OS === 'web' && scrollOffset.current === 0) {
+        scrollRef.current?.scrollTo({ y: 1, animated: false });
+      }
       startTransition(() => setStartIndex(0));
     }
   }
@@ -85,14 +96,17 @@ export function useTextWindow(
     onEarlierBlockLayout({ nativeEvent }) {
       earlierHeight.current = nativeEvent.layout.height;
     },
-    onLaterBlockLayout({ nativeEvent }) {
-      laterHeight.current = nativeEvent.layout.height;
-      mountMoreRows();
+    onLaterBlockLayout({ nativeEvent: { layout } }) {
+      measuredWidth.current ||= layout.width;
+      laterHeight.current = layout.height;
+      if (isMeasuredWidth(layout.width)) mountMoreRows();
+      else onWidthChange();
     },
     onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-      // A trailing event from a view that is already hidden or unmounted reports offset 0.
-      if (layoutMeasurement.height === 0) return;
-      const offset = contentOffset.y;
+      // On rotation the native view reflows and scrolls before the caller can remount it.
+      if (!isMeasuredWidth(layoutMeasurement.width)) return;
+      // iOS reports a negative offset while it bounces at the top.
+      const offset = Math.max(0, contentOffset.y);
       scrollOffset.current = offset;
       // The scroll event that prepending causes can arrive before the block's layout event.
       if (startIndex < anchorIndex && earlierHeight.current === 0) return;

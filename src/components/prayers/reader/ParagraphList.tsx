@@ -80,7 +80,8 @@ export function ParagraphList({ plan, names, ...windowOptions }: ParagraphListPr
     <ScrollView
       ref={scrollRef}
       testID="prayer-text"
-      // Holds the later block still while the earlier one is filled.
+      // Anchors child 1, the later block, while the earlier one is filled. With this prop set,
+      // no child is flattened, so the empty earlier block keeps index 0.
       maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
       // The indicator would measure only the mounted text; the progress bar replaces it.
       showsVerticalScrollIndicator={false}

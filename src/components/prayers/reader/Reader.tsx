@@ -22,25 +22,22 @@ import { ReaderToolbar } from './ReaderToolbar';
 export function Reader({ plan }: { plan: ReadingPlan }): ReactElement {
   const { section } = plan;
   const { fontScale } = useTheme();
-  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const systemFontScale = useWindowDimensions().fontScale;
   const names = useNamesForPrayers();
   const recording = useSectionRecording(section.id);
   const { paragraphIndex, setPosition } = useReaderPosition(plan);
-  const [jumpCount, setJumpCount] = useState(0);
+  const [remountCount, setRemountCount] = useState(0);
   const [openSheet, setOpenSheet] = useState<'contents' | 'text' | null>(null);
   useScreenAwake();
 
   const paragraph = section.paragraphs[paragraphIndex];
   const prayerNumber = paragraph?.prayerNumber ?? 1;
   // A pixel offset is invalid once the text reflows, so the list remounts at the current paragraph.
-  const listKey = [
-    fontScale,
-    systemFontScale,
-    width,
-    names.living,
-    names.departed,
-    jumpCount,
-  ].join();
+  const listKey = [fontScale, systemFontScale, names.living, names.departed, remountCount].join();
+
+  function remountList(): void {
+    setRemountCount((count) => count + 1);
+  }
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -49,7 +46,7 @@ export function Reader({ plan }: { plan: ReadingPlan }): ReactElement {
   function jumpToPrayer(prayerId: string): void {
     const titleIndex = findParagraphIndex(section, prayerId);
     setPosition(titleIndex, false);
-    setJumpCount(jumpCount + 1);
+    remountList();
     closeSheet();
   }
 
@@ -70,6 +67,7 @@ export function Reader({ plan }: { plan: ReadingPlan }): ReactElement {
           names={names}
           initialIndex={paragraphIndex}
           onPositionChange={setPosition}
+          onWidthChange={remountList}
         />
         <ReaderToolbar
           onOpenContents={() => setOpenSheet('contents')}
