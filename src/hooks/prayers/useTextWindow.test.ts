@@ -16,7 +16,7 @@ function buildLayoutEvent(layout) {
 function renderWindow() {
   const callbacks = { onPositionChange: jest.fn(), onWidthChange: jest.fn() };
   const { result } = renderHook(() =>
-    useTextWindow({ current: null }, { rowCount: 100, initialIndex: ANCHOR_INDEX, ...callbacks }),
+    useTextWindow({ rowCount: 100, initialIndex: ANCHOR_INDEX, ...callbacks }),
   );
   function layOutLaterBlock(layout) {
     act(() => result.current.onLaterBlockLayout(buildLayoutEvent(layout)));

@@ -1,10 +1,8 @@
-import { type RefObject, startTransition, useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import {
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
-  Platform,
-  type ScrollView,
   useWindowDimensions,
 } from 'react-native';
 
@@ -41,10 +39,12 @@ interface TextWindow {
  * offsets are valid for one layout, so the caller remounts when the text reflows. The ScrollView
  * needs `maintainVisibleContentPosition`.
  */
-export function useTextWindow(
-  scrollRef: RefObject<ScrollView | null>,
-  { rowCount, initialIndex, onPositionChange, onWidthChange }: TextWindowOptions,
-): TextWindow {
+export function useTextWindow({
+  rowCount,
+  initialIndex,
+  onPositionChange,
+  onWidthChange,
+}: TextWindowOptions): TextWindow {
   const windowHeight = useWindowDimensions().height;
   const [anchorIndex] = useState(initialIndex);
   const [startIndex, setStartIndex] = useState(anchorIndex);
@@ -78,10 +78,6 @@ export function useTextWindow(
     if (endIndex < rowCount && heightAhead < windowHeight * SCREENS_MOUNTED_AHEAD) {
       startTransition(() => setEndIndex(Math.min(rowCount, endIndex + ROWS_PER_BATCH)));
     } else if (startIndex > 0) {
-      // Browsers anchor the visible text only when the scroll offset is above zero.
-      if (Platform.OS === 'web' && scrollOffset.current === 0) {
-        scrollRef.current?.scrollTo({ y: 1, animated: false });
-      }
       startTransition(() => setStartIndex(0));
     }
   }

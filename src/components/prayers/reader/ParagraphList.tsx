@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -59,8 +59,7 @@ interface ParagraphListProps extends Omit<TextWindowOptions, 'rowCount'> {
 
 export function ParagraphList({ plan, names, ...windowOptions }: ParagraphListProps): ReactElement {
   const { paragraphs } = plan.section;
-  const scrollRef = useRef<ScrollView>(null);
-  const textWindow = useTextWindow(scrollRef, { ...windowOptions, rowCount: paragraphs.length });
+  const textWindow = useTextWindow({ ...windowOptions, rowCount: paragraphs.length });
   const { startIndex, anchorIndex, endIndex } = textWindow;
 
   function renderRows(fromIndex: number, toIndex: number): ReactElement[] {
@@ -78,7 +77,6 @@ export function ParagraphList({ plan, names, ...windowOptions }: ParagraphListPr
 
   return (
     <ScrollView
-      ref={scrollRef}
       testID="prayer-text"
       // Anchors child 1, the later block, while the earlier one is filled. With this prop set,
       // no child is flattened, so the empty earlier block keeps index 0.
