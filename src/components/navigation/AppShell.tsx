@@ -4,7 +4,7 @@ import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ReminderHost } from '@/components/reminders/ReminderHost';
@@ -29,6 +29,8 @@ function RootNavigator(): ReactElement {
   const { colors, isNight } = useTheme();
   const { nativeAppearance } = useServices();
   const { theme } = useSettings().settings;
+  // The feed and the reminders are synchronized after the first screen is drawn.
+  const isLaunched = useDeferredValue(true, false);
   const systemBarStyle = isNight ? 'light' : 'dark';
 
   useEffect(() => nativeAppearance.setTheme(theme), [nativeAppearance, theme]);
@@ -44,8 +46,8 @@ function RootNavigator(): ReactElement {
         <StatusBar style={systemBarStyle} />
         <NavigationBar style={systemBarStyle} />
         <Stack screenOptions={{ headerShown: false }} />
-        <FeedSync />
-        <ReminderHost />
+        {isLaunched && <FeedSync />}
+        {isLaunched && <ReminderHost />}
         <Toast />
       </LibraryThemes>
     </GestureHandlerRootView>

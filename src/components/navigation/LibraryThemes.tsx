@@ -1,7 +1,10 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 // Paper's Babel plugin has no mapping for MD3DarkTheme: importing it bundles the whole library.
-import { DefaultTheme as PaperBaseTheme, PaperProvider } from 'react-native-paper';
+import {
+  DefaultTheme as PaperBaseTheme,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
 
 import { useTheme } from '@/context/ThemeProvider';
 
@@ -25,8 +28,8 @@ export function LibraryThemes({ children }: PropsWithChildren): ReactElement {
   }, [colors, isNight]);
 
   return (
-    <PaperProvider theme={paperTheme}>
+    <PaperThemeProvider theme={paperTheme}>
       <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
-    </PaperProvider>
+    </PaperThemeProvider>
   );
 }

@@ -12,30 +12,26 @@ import { RowGroup } from './RowGroup';
 const APPEAR_DELAY_MS = 300;
 const PULSE_DURATION_MS = 1200;
 
-export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+function PulsingRows({ rowCount }: { rowCount: number }): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    const createFade = (toValue: number, delay = 0) =>
+    const createFade = (toValue: number) =>
       Animated.timing(opacity, {
         toValue,
-        delay,
         duration: PULSE_DURATION_MS / 2,
         useNativeDriver: true,
       });
     const pulse = Animated.loop(Animated.sequence([createFade(0.55), createFade(1)]));
-    const animation = Animated.sequence([
-      createFade(1, APPEAR_DELAY_MS),
-      ...(isMotionReduced ? [] : [pulse]),
-    ]);
+    const animation = Animated.sequence([createFade(1), ...(isMotionReduced ? [] : [pulse])]);
     animation.start();
     return () => animation.stop();
   }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity }}>
+    <Animated.View style={{ opacity }}>
       <RowGroup dividerInset={ICON_ROW_INSET}>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -48,6 +44,21 @@ export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElem
         ))}
       </RowGroup>
     </Animated.View>
+  );
+}
+
+export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+  const [isDelayOver, setIsDelayOver] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDelayOver(true), APPEAR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      {isDelayOver && <PulsingRows rowCount={rowCount} />}
+    </View>
   );
 }
 
