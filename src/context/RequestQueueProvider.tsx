@@ -12,7 +12,7 @@ import { createRequestQueue, type RequestQueue } from '@/lib/requests/requestQue
 
 import { useServices } from './ServicesContext';
 import { useShowToast } from './ToastProvider';
-import { useOnForeground } from './useOnForeground';
+import { useOnForeground } from './useOnAppState';
 import { useRequiredContext } from './useRequiredContext';
 
 export const REQUESTS_QUERY_KEY = ['requests'];

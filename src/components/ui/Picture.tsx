@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { NIGHT_IMAGE_OPACITY } from '@/constants/colors';
 import { useTheme } from '@/context/ThemeProvider';
-import { useOnForeground } from '@/context/useOnForeground';
+import { useOnForeground } from '@/context/useOnAppState';
 import { useOnReconnect } from '@/hooks/useOnReconnect';
 
 import { Icon } from './Icon';

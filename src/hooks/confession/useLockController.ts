@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { ConfessionLock } from '@/context/ConfessionLockContext';
 import { useServices } from '@/context/ServicesContext';
-import { useOnForeground } from '@/context/useOnForeground';
+import { useOnBackground, useOnForeground } from '@/context/useOnAppState';
 import { logError } from '@/lib/logError';
 
 import { useConfessionSettings, useSaveLockEnabled } from './useConfessionSettings';
@@ -57,15 +56,12 @@ export function useLockController(): ConfessionLock {
     }
   }, [isChecked]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      // The prompt itself makes iOS 'inactive', and Android's passcode screen gives 'background'.
-      if (state === 'background' && !isPromptOpen.current) {
-        setIsAuthenticated(false);
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  useOnBackground(() => {
+    // The prompt itself makes iOS 'inactive', and Android's passcode screen gives 'background'.
+    if (!isPromptOpen.current) {
+      setIsAuthenticated(false);
+    }
+  });
 
   // The user may have added or removed the phone's screen lock.
   useOnForeground(availability.refetch);

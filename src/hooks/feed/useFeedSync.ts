@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useOnForeground } from '@/context/useOnForeground';
+import { useOnForeground } from '@/context/useOnAppState';
 import { useOnReconnect } from '@/hooks/useOnReconnect';
 import { createTaskQueue } from '@/lib/createTaskQueue';
 import type { CachedFeed } from '@/lib/feed/feedCache';

@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { useOnBackground } from '@/context/useOnAppState';
 import { PRAYER_REMINDERS, type PrayerReminder } from '@/lib/reminders/prayerReminders';
 
 interface DuePrayer {
@@ -31,14 +31,7 @@ export function useDuePrayer(): DuePrayer {
     [notifier],
   );
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') {
-        setDuePrayer(null);
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  useOnBackground(() => setDuePrayer(null));
 
   return { duePrayer, dismissPrayer: () => setDuePrayer(null) };
 }

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsProvider';
-import { useOnForeground } from '@/context/useOnForeground';
+import { useOnForeground } from '@/context/useOnAppState';
 import { useFeed } from '@/hooks/feed/useFeed';
 import { useClockValue, useToday } from '@/hooks/useToday';
 import {
